@@ -1,0 +1,1 @@
+export const MINI_GAME_LINES = {};
