@@ -10,6 +10,7 @@ export const ERROR_STATUSES = {
   unsupportedMediaType: 415,
   rateLimited: 429,
   internalError: 500,
+  notConfigured: 501,
   upstreamFailed: 502,
   busy: 503,
   ...IMPORT_ERROR_STATUSES,
@@ -17,7 +18,11 @@ export const ERROR_STATUSES = {
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
-/** The body of every error response. */
+export function isErrorCode(code: string): code is ErrorCode {
+  return Object.hasOwn(ERROR_STATUSES, code);
+}
+
+/** The body of every error response. `code` is any string, because a newer server may add codes. */
 export const errorResponseSchema = z.object({
   error: z.object({ code: z.string(), message: z.string() }),
 });
