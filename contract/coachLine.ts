@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BOARD_DIMENSION } from '../src/chess/squares';
 import { BIG_IDEA_IDS } from '../src/types/curriculum';
 
 export const MAX_COACH_LINE_WORDS = 25;
@@ -7,9 +8,17 @@ const FEN_PATTERN =
   /^([1-8pnbrqkPNBRQK]{1,8}\/){7}[1-8pnbrqkPNBRQK]{1,8} [wb] (-|[KQkq]{1,4}) (-|[a-h][36]) \d{1,4} \d{1,4}$/;
 const UCI_PATTERN = /^([a-h][1-8]){2}[nbrq]?$/;
 
+function hasFullRanks(fen: string): boolean {
+  const squares = fen.split(' ')[0].replaceAll(/\d/g, (digit) => '.'.repeat(Number(digit)));
+  return squares.split('/').every((rank) => rank.length === BOARD_DIMENSION);
+}
+
 /** All that the language model is told about a stop. `fen` may have no kings. */
 export const teachingMoveSchema = z.strictObject({
-  fen: z.string().regex(FEN_PATTERN, 'must be a FEN with six fields'),
+  fen: z
+    .string()
+    .regex(FEN_PATTERN, 'must be a FEN with six fields')
+    .refine(hasFullRanks, 'must have 8 squares in each rank'),
   move: z.string().regex(UCI_PATTERN, 'must be a UCI move such as e2e4'),
   bigIdeaId: z.enum(BIG_IDEA_IDS),
 });

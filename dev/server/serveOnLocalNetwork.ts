@@ -1,0 +1,14 @@
+import cors from '@fastify/cors';
+import { createServer, type ServerDependencies } from '../../server/src/createServer';
+import { parseServerSettings, type ServerSettings } from '../../server/src/settings';
+import { startServer } from '../../server/src/startServer';
+
+/** Listens on every interface, for a phone, and allows any origin, for the browser preview. */
+export function serveOnLocalNetwork(
+  createDependencies: (settings: ServerSettings) => ServerDependencies,
+): Promise<void> {
+  const settings = parseServerSettings({ ...process.env, HOST: process.env.HOST || '0.0.0.0' });
+  const server = createServer(createDependencies(settings));
+  server.register(cors);
+  return startServer(server, settings);
+}
