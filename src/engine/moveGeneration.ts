@@ -108,7 +108,11 @@ function addQuietPieceMoves(pieces: Uint8Array, from: number, list: MoveList): v
   }
 }
 
-function addCastlingMoves({ board, sideToMove, castlingRights }: Position, list: MoveList): void {
+export function addCastlingMoves(position: Position, list: MoveList): void {
+  const { board, sideToMove, castlingRights } = position;
+  if (castlingRights === 0 || position.isInCheck()) {
+    return;
+  }
   for (let index = 0; index < CASTLING_RULES.length; index += 1) {
     const rule = CASTLING_RULES[index];
     // The king crosses `rookTo`. Its destination is tested like that of any other king move.
@@ -137,9 +141,7 @@ export function addTacticalMoves(position: Position, list: MoveList): void {
 export function addQuietMoves(position: Position, list: MoveList): void {
   const { pieces, sides } = position.board;
   const { squares, count } = sides[position.sideToMove].nonPawns;
-  if (position.castlingRights !== 0 && !position.isInCheck()) {
-    addCastlingMoves(position, list);
-  }
+  addCastlingMoves(position, list);
   for (let index = 0; index < count; index += 1) {
     addQuietPieceMoves(pieces, squares[index], list);
   }

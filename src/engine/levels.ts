@@ -1,0 +1,29 @@
+import { MAX_LEVEL, MIN_LEVEL } from '../types/profile';
+
+const MAX_RANDOM_MOVE_CHANCE = 0.3;
+const FIRST_QUIESCENCE_LEVEL = 3;
+
+/** Indexed by `level - 1`. The top level keeps just enough noise to vary its openings. */
+const NOISE_BY_LEVEL_CP = [900, 450, 330, 250, 190, 130, 80, 45, 20, 6];
+const MAX_NODES_BY_LEVEL = [1000, 2000, 3000, 5000, 8000, 12_000, 20_000, 35_000, 60_000, 100_000];
+
+interface LevelSettings {
+  maxDepth: number;
+  maxNodes: number;
+  noiseCp: number;
+  usesQuiescence: boolean;
+  randomMoveChance: number;
+}
+
+export function getLevelSettings(level: number): LevelSettings {
+  if (!Number.isInteger(level) || level < MIN_LEVEL || level > MAX_LEVEL) {
+    throw new RangeError(`level must be ${MIN_LEVEL}-${MAX_LEVEL}, received ${level}`);
+  }
+  return {
+    maxDepth: level,
+    maxNodes: MAX_NODES_BY_LEVEL[level - MIN_LEVEL],
+    noiseCp: NOISE_BY_LEVEL_CP[level - MIN_LEVEL],
+    usesQuiescence: level >= FIRST_QUIESCENCE_LEVEL,
+    randomMoveChance: (MAX_RANDOM_MOVE_CHANCE * (MAX_LEVEL - level)) / (MAX_LEVEL - MIN_LEVEL),
+  };
+}
