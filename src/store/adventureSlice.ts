@@ -49,17 +49,21 @@ interface ActivityScore {
 
 const INITIAL_STATE: AdventureState = {};
 
-const INITIAL_PROGRESS: AdventureProgress = {
-  completedNodes: [],
-  ownedRewards: [],
-  coachNodeId: null,
-  visitedLands: [],
-  isEndingPresented: false,
-};
+function createInitialProgress(): AdventureProgress {
+  return {
+    completedNodes: [],
+    ownedRewards: [],
+    coachNodeId: null,
+    visitedLands: [],
+    isEndingPresented: false,
+  };
+}
 
-/** The copy shares its arrays with `INITIAL_PROGRESS`, so reducers replace them and never push. */
+/** One instance, so that selectors return a stable reference. */
+const INITIAL_PROGRESS = createInitialProgress();
+
 function getOrCreateProgress(state: AdventureState, profileId: string): AdventureProgress {
-  state[profileId] ??= { ...INITIAL_PROGRESS };
+  state[profileId] ??= createInitialProgress();
   return state[profileId];
 }
 

@@ -1,0 +1,51 @@
+import type { Lesson } from '../../types/lesson';
+
+export const ROOK_MATE_LESSON = {
+  title: 'Two rooks',
+  steps: [
+    {
+      id: 'rookMate.cutOff',
+      kind: 'move',
+      fen: '8/8/4k3/8/8/8/1R6/R6K w - - 0 1',
+      showsKingRegion: true,
+      acceptedMoves: ['a1a5', 'b2b5', 'a1d1', 'a1f1', 'b2d2', 'b2f2', 'a1a7', 'b2b7'],
+      prompt: 'Make the box smaller. Where can a rook build a fence right by him?',
+      hint: 'A king cannot cross a rook’s line. Which row is just below him?',
+      praise: 'What a fine fence! He cannot cross that line.',
+    },
+    {
+      id: 'rookMate.driveBack',
+      kind: 'move',
+      fen: '8/4k3/R7/8/8/8/1R6/7K w - - 0 1',
+      showsKingRegion: true,
+      acceptedMoves: ['b2b7'],
+      followUpMoves: ['e7d8'],
+      prompt: 'One rook holds the fence. Which check pushes him to the top row?',
+      hint: 'Leave the fence where it is. How can your other rook reach his row?',
+      praise: 'Back he goes! Your rooks take turns.',
+    },
+    {
+      id: 'rookMate.retreat',
+      kind: 'move',
+      fen: '3k4/1R6/R7/8/8/8/8/7K b - - 0 1',
+      introMove: 'd8c8',
+      showsKingRegion: true,
+      acceptedMoves: ['b7h7', 'b7g7', 'b7f7', 'b7e7', 'b7a7', 'a6a7', 'a6b6'],
+      prompt: 'He is after your rook! How can you stay safe and keep the fence?',
+      hint: 'Kings are slow. How far can your rook slide along his row?',
+      praise: 'Your rook is safe, and the fence is still up!',
+    },
+    {
+      id: 'rookMate.mate',
+      kind: 'move',
+      fen: '2k5/7R/R7/8/8/8/8/7K b - - 0 1',
+      introMove: 'c8d8',
+      showsKingRegion: true,
+      acceptedMoves: ['a6a8'],
+      prompt: 'He has only one row left. Where is checkmate?',
+      hint: 'One rook holds the fence. Where can the other one give check?',
+      praise: 'Checkmate! Your rooks make a great team.',
+    },
+  ],
+  summary: 'You caught the king with two rooks!',
+} as const satisfies Lesson;
