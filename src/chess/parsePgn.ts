@@ -5,12 +5,11 @@ import { matchMoves } from './pgn/matchMoves';
 import { hasStandardCase } from './pgn/moveNotation';
 import { normalizeText } from './pgn/normalizeText';
 import { getResultOnBoard, parseResult, type PgnResult } from './pgn/result';
-import { type PgnTags, separateTags } from './pgn/tags';
+import { findNonStandardReason } from './pgn/standardChess';
+import { separateTags } from './pgn/tags';
 import type { AppliedMove } from './rules';
 
 export const MAX_PLY_COUNT = 300;
-
-const STANDARD_VARIANT_PATTERN = /^(standard|normal|classical|from ?position|[?-])? ?(chess)?$/i;
 
 export interface ParsedGame {
   status: 'ok';
@@ -38,13 +37,6 @@ export type PgnRejection =
       reason: 'variant' | 'nonStandardStart' | 'tooLong' | 'noMoves';
       ply?: undefined;
     };
-
-/** Compares placement, side to move and castling rights; exporters disagree on the counters. */
-function hasStandardStart(tags: PgnTags): boolean {
-  const standardFields = STANDARD_START_FEN.split(' ');
-  const fields = (tags.get('fen') || STANDARD_START_FEN).split(' ', 3);
-  return fields.every((field, index) => field === standardFields[index]);
-}
 
 function replayMoves(writtenMoves: readonly WrittenMove[]): ParsedGame | MoveRejection {
   const isCaseReliable = writtenMoves.every(({ text }) => hasStandardCase(text));
@@ -79,11 +71,9 @@ export function splitPgnGames(text: string): string[] {
 /** Validates the main line of the first game in `text`. Never throws. */
 export function parsePgnGame(text: string): ParsedGame | PgnRejection {
   const { tags, movetext } = separateTags(splitPgnGames(text)[0]);
-  if (!STANDARD_VARIANT_PATTERN.test(tags.get('variant') ?? '')) {
-    return { status: 'rejected', reason: 'variant' };
-  }
-  if (!hasStandardStart(tags)) {
-    return { status: 'rejected', reason: 'nonStandardStart' };
+  const nonStandardReason = findNonStandardReason(tags);
+  if (nonStandardReason) {
+    return { status: 'rejected', reason: nonStandardReason };
   }
   const mainLine = readMainLine(movetext);
   if (mainLine.moves.length === 0) {
