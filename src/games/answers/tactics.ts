@@ -1,0 +1,59 @@
+import type { EncodedMove } from '../../engine/encoding';
+import {
+  generateLegalMoves,
+  generateLegalTacticalMoves,
+  isMatingMove,
+} from '../../engine/legalMoves';
+import type { Position } from '../../engine/Position';
+import { evaluateExchange, getMaterialGain } from '../../engine/staticExchange';
+
+/** Returns the first move with the lowest cost, or null when `moves` is empty. */
+export function findCheapestMove(
+  moves: readonly EncodedMove[],
+  getCost: (move: EncodedMove) => number,
+): EncodedMove | null {
+  const costs = moves.map(getCost);
+  return moves.length > 0 ? moves[costs.indexOf(Math.min(...costs))] : null;
+}
+
+/** Calls `evaluate` while `move` is made on `position`. */
+export function evaluateAfterMove<Result>(
+  position: Position,
+  move: EncodedMove,
+  evaluate: () => Result,
+): Result {
+  position.makeMove(move);
+  const result = evaluate();
+  position.unmakeMove();
+  return result;
+}
+
+export function isCheckingMove(position: Position, move: EncodedMove): boolean {
+  return evaluateAfterMove(position, move, () => position.isInCheck());
+}
+
+export function findMatingMove(position: Position): EncodedMove | null {
+  return generateLegalMoves(position).find((move) => isMatingMove(position, move)) ?? null;
+}
+
+export function allowsMateInOne(position: Position, move: EncodedMove): boolean {
+  return evaluateAfterMove(position, move, () => findMatingMove(position) !== null);
+}
+
+/** False for a move that mates or stalemates at once. */
+export function forcesMateInTwo(position: Position, move: EncodedMove): boolean {
+  return evaluateAfterMove(position, move, () => {
+    const replies = generateLegalMoves(position);
+    return replies.length > 0 && replies.every((reply) => allowsMateInOne(position, reply));
+  });
+}
+
+/** Returns the opponent's best exchange after `move`, if it wins more than `move` captured. */
+export function findWinningReply(position: Position, move: EncodedMove): EncodedMove | null {
+  return evaluateAfterMove(position, move, () => {
+    const winningReplies = generateLegalTacticalMoves(position).filter(
+      (reply) => evaluateExchange(position, reply) > getMaterialGain(move),
+    );
+    return findCheapestMove(winningReplies, (reply) => -evaluateExchange(position, reply));
+  });
+}
