@@ -11,15 +11,16 @@ import type { AppliedMove } from './rules';
 
 export const MAX_PLY_COUNT = 300;
 
-export interface ParsedGame {
-  status: 'ok';
+export interface ValidatedGame {
   /** SAN. */
   moves: string[];
   finalFen: string;
   result: PgnResult;
 }
 
-interface MoveRejection {
+type ParsedGame = ValidatedGame & { status: 'ok' };
+
+export interface MoveRejection {
   status: 'rejected';
   reason: 'illegalMove';
   /** 1-based. */
