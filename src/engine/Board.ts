@@ -33,6 +33,11 @@ export class Board {
   middlegameScore = 0;
   endgameScore = 0;
 
+  /** On a board that holds only pawns, the first promotion wins. */
+  isPawnRace(): boolean {
+    return this.sides.every((side) => side.nonPawns.count === 0);
+  }
+
   addPiece(piece: number, square: number): void {
     const side = this.sides[piece >> COLOR_SHIFT];
     const type = piece & TYPE_MASK;

@@ -42,13 +42,14 @@ export class Position {
     return this.checkerSquare !== NO_SQUARE;
   }
 
-  /** `move` must be legal. NO_MOVE passes the turn, which is allowed only out of check. */
+  /** `move` must be legal. NO_MOVE passes the turn. */
   makeMove(move: EncodedMove): void {
     this.saveUndoRecord(move);
     this.fullmoveNumber += this.sideToMove === WHITE ? 0 : 1;
     this.sideToMove ^= 1;
     if (move === NO_MOVE) {
       this.enPassantSquare = NO_SQUARE;
+      this.checkerSquare = NO_SQUARE;
       this.halfmoveClock = 0;
       return;
     }

@@ -11,3 +11,9 @@ export const INFINITE_SCORE_CP = MATE_SCORE_CP + 1;
 export function countPliesToMate(scoreCp: number): number {
   return scoreCp >= MIN_MATE_SCORE_CP ? MATE_SCORE_CP - scoreCp : Infinity;
 }
+
+/** Converts the score of the position after a move into the score of that move for its player. */
+export function convertReplyScore(replyScoreCp: number): number {
+  const isMate = Math.abs(replyScoreCp) >= MIN_MATE_SCORE_CP;
+  return (isMate ? Math.sign(replyScoreCp) : 0) - replyScoreCp;
+}

@@ -25,7 +25,6 @@ export class SearchContext {
   nodeCount = 0;
   /** The `nodeCount` at which the running quiescence search must return. */
   quiescenceNodeLimit = 0;
-  /** On a board that holds only pawns, the first promotion wins. It is scored like a mate. */
   private readonly isPawnRace: boolean;
 
   constructor(request: SearchRequest, table: TranspositionTable) {
@@ -42,9 +41,10 @@ export class SearchContext {
     );
     this.usesQuiescence = request.usesQuiescence ?? true;
     this.maxNodes = request.maxNodes ?? Infinity;
-    this.isPawnRace = position.board.sides.every((side) => side.nonPawns.count === 0);
+    this.isPawnRace = position.board.isPawnRace();
   }
 
+  /** Such a move is scored like a mate. */
   isWinningPromotion(move: EncodedMove): boolean {
     return this.isPawnRace && getPromotionType(move) !== NO_PIECE;
   }

@@ -1,0 +1,32 @@
+import { getSideToMove } from '../../chess/fen';
+import { listSquaresBetween } from '../../chess/squares';
+import { parseUciMove } from '../../chess/uci';
+import { NO_MOVE } from '../../engine/encoding';
+import { generateLegalMoves, isMatingMove } from '../../engine/legalMoves';
+import { parseFen } from '../../engine/positionFen';
+import type { UciMove } from '../../types/chess';
+import type { MoveRisk } from '../../types/game';
+import { findEndangeredSquares } from '../findEndangeredSquares';
+
+function isMateThreatened(fen: string): boolean {
+  const position = parseFen(fen);
+  position.makeMove(NO_MOVE);
+  return generateLegalMoves(position).some((move) => isMatingMove(position, move));
+}
+
+/** Tells whether `risk` was already threatened in `fen`, the position after `previousMove`. */
+export function isIgnoredThreat(fen: string, risk: MoveRisk, previousMove: UciMove): boolean {
+  if (risk.kind !== 'hangingPiece') {
+    return risk.kind === 'mateThreat' && isMateThreatened(fen);
+  }
+  const previous = parseUciMove(previousMove);
+  const endangeredSquares = findEndangeredSquares(fen, getSideToMove(fen));
+  return risk.attacks.some(({ from, to }) => {
+    const isDiscovered = listSquaresBetween(from, to).includes(previous.from);
+    return (
+      to === risk.answerSquares[0] &&
+      endangeredSquares.includes(to) &&
+      (from === previous.to || isDiscovered)
+    );
+  });
+}
