@@ -1,6 +1,6 @@
 import type { TeachingMove } from '../../../contract/coachLine';
-import { deriveMoveFacts, type MoveFacts } from '../../../src/chess/moveFacts';
 import type { PositionStatus } from '../../../src/chess/rules';
+import { deriveMoveFacts, type MoveFacts } from '../../../src/coaching/replay/moveFacts';
 import { getBigIdea } from '../../../src/curriculum/bigIdeas';
 import { SPOKEN_PIECE_NAMES } from '../../../src/curriculum/coachVocabulary';
 import { RequestError } from '../RequestError';

@@ -1,8 +1,8 @@
 import { MAX_COACH_LINE_WORDS, type TeachingMove } from '../../../contract/coachLine';
-import { deriveMoveFacts } from '../../chess/moveFacts';
 import { getBigIdea } from '../../curriculum/bigIdeas';
 import { ALLOWED_WORDS, BLOCKED_PHRASES } from '../../curriculum/coachVocabulary';
 import { mentionsOtherMove } from './mentionsOtherMove';
+import { deriveMoveFacts } from './moveFacts';
 
 type CoachLineProblem = 'wordCount' | 'blockedPhrase' | 'unknownWord' | 'otherMove';
 

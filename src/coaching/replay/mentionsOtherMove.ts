@@ -1,7 +1,7 @@
-import type { MoveFacts } from '../../chess/moveFacts';
 import { PIECE_SYMBOLS } from '../../chess/pieces';
 import { MOVE_WORDS, SPOKEN_PIECE_NAMES } from '../../curriculum/coachVocabulary';
 import type { PieceSymbol } from '../../types/chess';
+import type { MoveFacts } from './moveFacts';
 
 /** Phrases that hold a move word but describe no move. */
 const NEUTRAL_PHRASES = /\b((that|this) move|(cannot|can't|nobody can) take)\b/g;

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { isPassingGrade } from '../../coaching/replay/gradeTry';
+import { getReplayMarks } from '../../coaching/replay/replayMarks';
+import { findCurrentStop, type ReplayState } from '../../coaching/replay/replayState';
+import { PlayableBoard } from '../../components/board/PlayableBoard';
+import { BigIdeaBadge } from '../../components/coach/BigIdeaBadge';
+import { ActivityLayout } from '../../components/layout/ActivityLayout';
+import type { CoachPose } from '../../types/coach';
+import { DURATION_MS } from '../../ui/tokens';
+import { FinishedControls, PlaybackControls } from './ReplayControls';
+import { ReplayTimeline } from './ReplayTimeline';
+import { useReplay } from './useReplay';
+
+interface ReplayPlayerProps {
+  initialState: ReplayState;
+  onLeave: () => void;
+  onRestart: () => void;
+}
+
+/** In these phases the coach moves a piece for the child to study. */
+const SLOW_PHASES: readonly ReplayState['phase'][] = ['showingMistake', 'revealing', 'finished'];
+
+function getCoachPose(state: ReplayState): CoachPose | undefined {
+  switch (state.phase) {
+    case 'announcingMistake':
+      return 'stop';
+    case 'showingMistake':
+    case 'gradingTry':
+      return 'thinking';
+    case 'showingTry':
+      return isPassingGrade(state.grade) ? 'cheering' : 'encouraging';
+    case 'finished':
+      return 'cheering';
+    default:
+      return undefined;
+  }
+}
+
+export function ReplayPlayer({
+  initialState,
+  onLeave,
+  onRestart,
+}: ReplayPlayerProps): ReactElement {
+  const { state, dispatch, narration, postponeReveal } = useReplay(initialState);
+  const stop = state.phase === 'seeking' ? undefined : findCurrentStop(state);
+  const isAwaitingTry = state.phase === 'awaitingTry';
+
+  return (
+    <ActivityLayout
+      narration={narration}
+      pose={getCoachPose(state)}
+      onBack={onLeave}
+      onTouch={postponeReveal}
+      headerCenter={
+        stop && (
+          <BigIdeaBadge bigIdeaId={stop.bigIdeaId} narration={narration} isTitleVisible={false} />
+        )
+      }
+      banner={<ReplayTimeline state={state} />}
+      controls={
+        state.phase === 'finished' ? (
+          <FinishedControls onDone={onLeave} onRestart={onRestart} />
+        ) : (
+          <PlaybackControls
+            canReveal={isAwaitingTry}
+            onReveal={() => dispatch({ type: 'revealRequested' })}
+            onSkip={() => dispatch({ type: 'skipRequested' })}
+          />
+        )
+      }
+      renderBoard={(size) => (
+        <PlayableBoard
+          fen={state.position.fen}
+          size={size}
+          orientation={state.record.game.childColor}
+          marks={getReplayMarks(state)}
+          slideDurationMs={
+            SLOW_PHASES.includes(state.phase) ? DURATION_MS.slowSlide : DURATION_MS.slide
+          }
+          inputMode={isAwaitingTry ? 'move' : 'none'}
+          onMove={(move) => dispatch({ type: 'moveTried', move })}
+          onSpeak={narration.playLines}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '../../types/navigation';
+import { ReplayPlayer } from './ReplayPlayer';
+import { ReplayLoadFailure, ReplayIntro } from './ReplayIntro';
+import { useReplayPreparation } from './useReplayPreparation';
+
+export function ReplayScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Replay'>): ReactElement {
+  const preparation = useReplayPreparation(params.gameId, params.stopId);
+  const [hasIntroEnded, setHasIntroEnded] = useState(false);
+  const leaveReplay = (): void => navigation.goBack();
+  const restartReplay = (): void => navigation.replace('Replay', params);
+
+  if (preparation.status === 'failed') {
+    return <ReplayLoadFailure onBack={leaveReplay} onRetry={restartReplay} />;
+  }
+  if (preparation.status === 'ready' && hasIntroEnded) {
+    return (
+      <ReplayPlayer
+        initialState={preparation.initialState}
+        onLeave={leaveReplay}
+        onRestart={restartReplay}
+      />
+    );
+  }
+  return (
+    <ReplayIntro
+      fraction={preparation.status === 'ready' ? 1 : preparation.fraction}
+      onSpeechEnd={() => setHasIntroEnded(true)}
+      onBack={leaveReplay}
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import { useEffect, useReducer, useState, type Dispatch } from 'react';
+import { getPhaseDelayMs } from '../../coaching/replay/getPhaseDelayMs';
+import { gradeTry, isPassingGrade } from '../../coaching/replay/gradeTry';
+import { reduceReplay } from '../../coaching/replay/replayReducer';
+import {
+  findCurrentStop,
+  type ReplayEvent,
+  type ReplayState,
+} from '../../coaching/replay/replayState';
+import { useServices } from '../../context/ServicesContext';
+import { useDiagnostics } from '../../hooks/useDiagnostics';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useIdleTimeout } from '../../hooks/useIdleTimeout';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useNarration, type Narration } from '../../hooks/useNarration';
+import { useScreenTimeout } from '../../hooks/useScreenTimeout';
+import type { Stop } from '../../types/game';
+import { fetchExplanation } from './languageModelRequests';
+import { useRecordSaver } from './useRecordSaver';
+
+interface Replay {
+  state: ReplayState;
+  dispatch: Dispatch<ReplayEvent>;
+  narration: Narration;
+  /** Call it on every touch. */
+  postponeReveal: () => void;
+}
+
+/** Fetches in the order of the stops, one at a time, so the first line is ready soonest. */
+function useGeneratedLines(stops: readonly Stop[], dispatch: Dispatch<ReplayEvent>): void {
+  const { api, voiceCache } = useServices();
+  useEffect(() => {
+    let isMounted = true;
+    async function fetchLines(): Promise<void> {
+      for (const stop of stops) {
+        const line = isMounted ? await fetchExplanation(api, voiceCache, stop) : null;
+        if (line) {
+          dispatch({ type: 'generatedLineLoaded', stopId: stop.id, line });
+        }
+      }
+    }
+    void fetchLines();
+    return () => {
+      isMounted = false;
+    };
+  }, [api, dispatch, stops, voiceCache]);
+}
+
+function useTryGrading(state: ReplayState, dispatch: Dispatch<ReplayEvent>): void {
+  const { engine } = useServices();
+  const playFeedback = useFeedback();
+  const stop = findCurrentStop(state);
+  const move = state.phase === 'gradingTry' ? state.move : null;
+  useEffect(() => {
+    let isCurrent = true;
+    if (stop && move) {
+      void gradeTry(engine, stop, move).then((grade) => {
+        if (isCurrent) {
+          dispatch({ type: 'tryGraded', grade });
+        }
+      });
+    }
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, engine, move, stop]);
+
+  const isPraising = state.phase === 'showingTry' && isPassingGrade(state.grade);
+  useEffect(() => {
+    if (isPraising) {
+      playFeedback('star');
+    }
+  }, [isPraising, playFeedback]);
+}
+
+function useOutcomeRecording({ record, phase }: ReplayState, initialState: ReplayState): void {
+  const saveRecord = useRecordSaver();
+  const reportEvent = useDiagnostics();
+  useEffect(() => {
+    if (record !== initialState.record) {
+      saveRecord(record);
+    }
+  }, [initialState.record, record, saveRecord]);
+  useEffect(() => {
+    if (phase === 'finished') {
+      reportEvent('replayFinished');
+    }
+  }, [phase, reportEvent]);
+}
+
+/** Runs the replay reducer with its timers, speech, engine and storage. */
+export function useReplay(initialState: ReplayState): Replay {
+  const [state, dispatch] = useReducer(reduceReplay, initialState);
+  const [endedCueIndex, setEndedCueIndex] = useState<number | null>(null);
+  const isScreenActive = useIsScreenActive();
+  const isAwaitingTry = state.phase === 'awaitingTry';
+  const narration = useNarration({
+    lines: state.lines,
+    key: state.cueIndex,
+    // A seek can end before its own line does.
+    isQueued: state.phase === 'announcingMistake' || state.phase === 'announcingHighlight',
+    idleTimeoutMs: isAwaitingTry ? undefined : null,
+    onEnd: () => setEndedCueIndex(state.cueIndex),
+  });
+
+  const hasSpeechEnded = endedCueIndex === state.cueIndex && !narration.isSpeaking;
+  const delayMs = getPhaseDelayMs(state, hasSpeechEnded);
+  const endPhase = (): void => dispatch({ type: 'phaseEnded' });
+  useScreenTimeout(endPhase, isAwaitingTry ? null : delayMs, state);
+  const postponeReveal = useIdleTimeout(endPhase, isAwaitingTry && isScreenActive ? delayMs : null);
+
+  useGeneratedLines(state.plan.stops, dispatch);
+  useTryGrading(state, dispatch);
+  useOutcomeRecording(state, initialState);
+
+  return { state, dispatch, narration, postponeReveal };
+}
