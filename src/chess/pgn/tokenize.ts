@@ -5,7 +5,10 @@ export interface Token {
   startsLine: boolean;
 }
 
-type LexemeKind = Token['kind'] | 'ignored' | 'lineBreak' | 'open' | 'close' | 'comment';
+type LexemeKind = Token['kind'] | 'ignored' | 'lineBreak' | 'variation' | 'comment';
+
+/** Far above the tokens of any accepted game; ends the work on a large file that is not PGN. */
+const MAX_TOKEN_COUNT = 10_000;
 
 /**
  * In priority order, matched without regard to case; no pattern may have a capture group.
@@ -14,9 +17,8 @@ type LexemeKind = Token['kind'] | 'ignored' | 'lineBreak' | 'open' | 'close' | '
  */
 const LEXER_RULES: readonly [LexemeKind, RegExp][] = [
   ['lineBreak', /\n/],
-  ['comment', /\{[^}]*\}?/],
-  ['open', /[([]/],
-  ['close', /[)\]]/],
+  ['comment', /\{/],
+  ['variation', /[([]/],
   // Rest-of-line comments. A semicolon typed as a separator (`e5; 2. Nf3`) does not start one.
   ['ignored', /^%.*|(?<!\S);.*|;(?! ?(?:\d|[a-z]{1,4}\d|o-o)).*/],
   ['result', /(?:1 ?[-:\uFFFD] ?0|0 ?[-:\uFFFD] ?1|1\/2(?: ?- ?1\/2)?|0\.5-0\.5)(?![\d:-])/],
@@ -38,41 +40,60 @@ const LEXER_RULES: readonly [LexemeKind, RegExp][] = [
   ['word', /https?:\S+|[a-z\u00C0-\u1FFF][\w\u00C0-\u1FFF]*/],
 ];
 
-const LEXER_PATTERN = new RegExp(
-  LEXER_RULES.map(([, pattern]) => `(${pattern.source})`).join('|'),
-  'gim',
-);
+/** Returns the index after the closing brace, or null. Comments do not nest. */
+function findCommentEnd(movetext: string, startIndex: number): number | null {
+  const braceIndex = movetext.indexOf('}', startIndex);
+  return braceIndex < 0 ? null : braceIndex + 1;
+}
 
-/**
- * Returns the tokens outside comments and variations. An unclosed comment or variation that hides
- * moves becomes a malformed move, so that the game is rejected rather than truncated.
- */
+/** Returns the index after the bracket that closes the one at `startIndex`, or null. */
+function findVariationEnd(movetext: string, startIndex: number): number | null {
+  const pattern = /[()[\]]|\{[^}]*\}?|(?:^| );.*/gm;
+  pattern.lastIndex = startIndex;
+  let depth = 0;
+  for (let match = pattern.exec(movetext); match; match = pattern.exec(movetext)) {
+    if (match[0] === '(' || match[0] === '[') {
+      depth += 1;
+    } else if (match[0] === ')' || match[0] === ']') {
+      depth -= 1;
+    }
+    if (depth === 0) {
+      return pattern.lastIndex;
+    }
+  }
+  return null;
+}
+
+/** An unclosed bracket that hides moves becomes a malformed move, so the game is not truncated. */
+function tokenizeUnclosedText(text: string): Token[] {
+  return /[a-h][1-8]|O-O/i.test(text) ? [{ kind: 'move', text: text[0], startsLine: false }] : [];
+}
+
+/** Returns the tokens outside comments and variations. */
 export function tokenizeMainLine(movetext: string): Token[] {
+  const lexer = new RegExp(LEXER_RULES.map(([, { source }]) => `(${source})`).join('|'), 'gim');
   const tokens: Token[] = [];
-  let variationDepth = 0;
-  let hasHiddenMoves = false;
   let startsLine = true;
-  for (const match of movetext.matchAll(LEXER_PATTERN)) {
+  while (tokens.length < MAX_TOKEN_COUNT) {
+    const match = lexer.exec(movetext);
+    if (!match) {
+      break;
+    }
     const text = match[0];
     const [kind] = LEXER_RULES[match.indexOf(text, 1) - 1];
     if (kind === 'lineBreak') {
       startsLine = true;
-    } else if (kind === 'comment') {
-      hasHiddenMoves ||= !text.endsWith('}');
-    } else if (kind === 'open') {
-      variationDepth += 1;
-    } else if (kind === 'close') {
-      variationDepth = Math.max(variationDepth - 1, 0);
-      hasHiddenMoves &&= variationDepth > 0;
-    } else if (variationDepth > 0) {
-      hasHiddenMoves ||= kind === 'move';
+    } else if (kind === 'comment' || kind === 'variation') {
+      const findEnd = kind === 'comment' ? findCommentEnd : findVariationEnd;
+      const endIndex = findEnd(movetext, match.index);
+      if (endIndex === null) {
+        return [...tokens, ...tokenizeUnclosedText(movetext.slice(match.index))];
+      }
+      lexer.lastIndex = endIndex;
     } else if (kind !== 'ignored') {
       tokens.push({ kind, text, startsLine });
       startsLine = false;
     }
   }
-  const unclosedBracket = variationDepth > 0 ? '(' : '{';
-  return hasHiddenMoves
-    ? [...tokens, { kind: 'move', text: unclosedBracket, startsLine: false }]
-    : tokens;
+  return tokens;
 }
