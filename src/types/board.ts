@@ -18,6 +18,8 @@ export interface BoardMarks {
   /** When set, every piece outside these squares fades. */
   spotlightSquares?: readonly Square[];
   lastMove?: SquarePair | null;
+  /** The square of a king in check. */
+  checkSquare?: Square | null;
   /** Squares in the selection colour. */
   highlightedSquares?: readonly Square[];
   /** The shaded, outlined region of a confined king. */
@@ -29,6 +31,9 @@ export interface BoardMarks {
   threatenedSquares?: readonly Square[];
   crossedSquares?: readonly Square[];
   starSquares?: readonly Square[];
+  berryPiles?: readonly { square: Square; count: number }[];
+  /** A hand that points at the square. */
+  pointerSquare?: Square | null;
   arrows?: readonly BoardArrow[];
   movePreview?: MovePreview | null;
 }

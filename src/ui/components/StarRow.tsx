@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import EmptyStar from '../../assets/art/icons/star-empty.svg';
+import FilledStar from '../../assets/art/icons/star-filled.svg';
+
+interface StarRowProps {
+  /** 0-3. */
+  starCount: number;
+  starSize: number;
+  direction?: 'row' | 'column';
+}
+
+export function StarRow({ starCount, starSize, direction = 'row' }: StarRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role='img'
+      aria-label={t('common.stars', { count: starCount })}
+      style={{ flexDirection: direction }}
+    >
+      {[1, 2, 3].map((starNumber) => {
+        const Star = starNumber <= starCount ? FilledStar : EmptyStar;
+        return <Star key={starNumber} width={starSize} height={starSize} />;
+      })}
+    </View>
+  );
+}
