@@ -1,0 +1,15 @@
+export const BOARD_LINES = {
+  'board.choosePromotion': 'All the way! Who will your pawn become?',
+  'illegal.inCheck': 'Your king is in check! How can you help him?',
+  'illegal.intoCheck': 'They could take your king there. Where is he safe?',
+  'illegal.pinned': 'That piece is keeping your king safe. Who else can move?',
+  'illegal.castling': 'Your king can’t castle just now.',
+  'illegal.blocked': 'Someone is in the way. Only knights can jump.',
+  'illegal.pawnBlocked': 'Someone is in the way. Pawns only take slantwise.',
+  'illegal.movement.p': 'Pawns step forwards, and they take slantwise.',
+  'illegal.movement.n': 'Knights hop two squares, then one to the side.',
+  'illegal.movement.b': 'Bishops only slide slantwise.',
+  'illegal.movement.r': 'Rooks only slide in straight lines.',
+  'illegal.movement.q': 'The queen slides straight or slantwise.',
+  'illegal.movement.k': 'The king takes just one little step.',
+};

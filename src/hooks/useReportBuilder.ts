@@ -1,0 +1,1 @@
+export function useReportBuilder(): void {}

@@ -1,0 +1,14 @@
+import { createAction } from '@reduxjs/toolkit';
+import type { GameRecord } from '../types/game';
+
+/** Every slice that holds data per profile removes that profile's entry. */
+export const profileDeleted = createAction<string>('profileDeleted');
+
+/** Applies every effect of a played game in one action, so that one storage write records them all. */
+export const gameRecorded = createAction<{
+  record: GameRecord;
+  /** The path node that launched the game. */
+  nodeId: string | null;
+  /** True for a game from the standard start position. */
+  isFullGame: boolean;
+}>('gameRecorded');

@@ -1,0 +1,68 @@
+import type { PieceSymbol, UciMove } from './chess';
+import type { BigIdeaId, WinCondition } from './curriculum';
+import type { GameResult, Stop } from './game';
+
+/** Rules that the coach explains the first time that a child meets them. */
+export const SPECIAL_RULES = ['castling', 'enPassant', 'stalemate'] as const;
+export type SpecialRule = (typeof SPECIAL_RULES)[number];
+
+export const GOOD_THINKING_KINDS = ['savedPiece', 'freeCapture', 'castled'] as const;
+export type GoodThinking = (typeof GOOD_THINKING_KINDS)[number];
+
+export const GAME_ENDINGS = [
+  'checkmate',
+  'stalemate',
+  'insufficientMaterial',
+  'moveCap',
+  'resignation',
+  'promotion',
+  'material',
+  'noMoves',
+  'abandoned',
+] as const;
+
+export const WRONG_TAP_KINDS = ['attacker', 'wrongColor', 'other'] as const;
+export type WrongTap = (typeof WRONG_TAP_KINDS)[number];
+
+export interface GameOutcome {
+  result: GameResult;
+  ending: (typeof GAME_ENDINGS)[number];
+}
+
+export interface PlayedMove {
+  uci: UciMove;
+  san: string;
+  captured: PieceSymbol | null;
+  /** Set when the move showed the child a special rule for the first time. */
+  introducedRule?: SpecialRule;
+  /** Set on a child's move that showed good thinking without a stop. */
+  goodThinking?: GoodThinking;
+}
+
+/** During `awaitingThreatTap` and `showingThreat`, the open stop is the last of `LiveGame.stops`. */
+export type LiveGameTurn =
+  | { phase: 'awaitingMove' }
+  | { phase: 'analyzingMove'; pendingMove: UciMove }
+  | { phase: 'awaitingThreatTap'; lastWrongTap: WrongTap | null; wrongTapCount: number }
+  | { phase: 'showingThreat' }
+  | { phase: 'awaitingOpponent' }
+  | ({ phase: 'finished' } & GameOutcome);
+
+/** A game in progress. The child plays White. */
+export interface LiveGame {
+  id: string;
+  profileId: string;
+  /** The path node that launched the game. */
+  nodeId: string | null;
+  startFen: string;
+  winCondition: WinCondition;
+  engineLevel: number;
+  bigIdeaId: BigIdeaId;
+  /** The special rules that had been explained to the child before this game. */
+  explainedRules: SpecialRule[];
+  /** The position after `moves`. */
+  fen: string;
+  moves: PlayedMove[];
+  stops: Stop[];
+  turn: LiveGameTurn;
+}
