@@ -66,3 +66,9 @@ export function getPositionStatus(fen: string): PositionStatus {
   }
   return position.isStalemate() ? 'stalemate' : 'normal';
 }
+
+/** Returns the square of the king that is in check, if any. */
+export function findCheckedKing(fen: string): Square | null {
+  const position = loadPosition(fen);
+  return position.isCheck() ? position.findPiece({ type: 'k', color: position.turn() })[0] : null;
+}

@@ -1,0 +1,37 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { App } from '../App';
+import { createDeviceServices } from '../src/device/createDeviceServices';
+import type { Services } from '../src/services/Services';
+import { createBrowserGameInputServices } from './browser/createBrowserGameInputServices';
+import { ignoreAutoplayErrors } from './browser/ignoreAutoplayErrors';
+import { createBrowserVoiceCache } from './createBrowserVoiceCache';
+import { applySampleFamily } from './seed/applySampleFamily';
+
+/** The development server runs on the machine that serves the bundle. */
+function getApiBaseUrl(bundlerHostname: string): string {
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${bundlerHostname}:3000`;
+}
+
+function createPhoneServices(): Services {
+  return createDeviceServices(
+    getApiBaseUrl(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname),
+  );
+}
+
+function createBrowserServices(): Services {
+  ignoreAutoplayErrors();
+  return {
+    ...createDeviceServices(getApiBaseUrl(window.location.hostname)),
+    ...createBrowserGameInputServices(),
+    voiceCache: createBrowserVoiceCache(),
+  };
+}
+
+const platformServices = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+const services = process.env.EXPO_PUBLIC_SAMPLE_FAMILY
+  ? applySampleFamily(platformServices)
+  : platformServices;
+
+registerRootComponent(() => <App services={services} />);

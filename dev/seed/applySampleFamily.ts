@@ -1,0 +1,5 @@
+import type { Services } from '../../src/services/Services';
+
+export function applySampleFamily(services: Services): Services {
+  return services;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { G, Line, Path } from 'react-native-svg';
+import type { BoardArrow } from '../../types/board';
+import { useColors } from '../../ui/theme';
+import { getSquareCenter, type BoardGeometry } from './boardGeometry';
+
+interface ArrowShapeProps {
+  arrow: BoardArrow;
+  geometry: BoardGeometry;
+}
+
+// Lengths are in hundredths of a square, along an arrow that points right.
+const UNITS_PER_SQUARE = 100;
+const TAIL_INSET = 26;
+const TIP_INSET = 26;
+const SHAFT_HALF_WIDTH = 10;
+const HEAD_HALF_WIDTH = 28;
+const HEAD_LENGTH = 40;
+const DOT_DIAMETER = 14;
+const DOT_SPACING = 28;
+const DOT_INSET = 46;
+
+export function ArrowShape({ arrow, geometry }: ArrowShapeProps): ReactElement {
+  const colors = useColors();
+  const start = getSquareCenter(arrow.from, geometry);
+  const end = getSquareCenter(arrow.to, geometry);
+  const scale = geometry.squareSize / UNITS_PER_SQUARE;
+  const length = Math.hypot(end.x - start.x, end.y - start.y) / scale;
+  const angleDegrees = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
+  const tipX = length - TIP_INSET;
+  const headX = tipX - HEAD_LENGTH;
+  return (
+    <G transform={`translate(${start.x} ${start.y}) rotate(${angleDegrees}) scale(${scale})`}>
+      {arrow.kind === 'path' ? (
+        <Line
+          x1={DOT_INSET}
+          x2={length - DOT_INSET}
+          stroke={colors.boardMoveIndicator}
+          strokeWidth={DOT_DIAMETER}
+          strokeLinecap='round'
+          strokeDasharray={[0.1, DOT_SPACING]}
+        />
+      ) : (
+        <Path
+          d={`M${TAIL_INSET} ${-SHAFT_HALF_WIDTH}H${headX}V${-HEAD_HALF_WIDTH}L${tipX} 0L${headX} ${HEAD_HALF_WIDTH}V${SHAFT_HALF_WIDTH}H${TAIL_INSET}Z`}
+          fill={arrow.kind === 'threat' ? colors.boardThreatArrow : colors.boardSuggestionArrow}
+          stroke={colors.boardThreatArrowContour}
+          strokeWidth={5}
+          strokeLinejoin='round'
+        />
+      )}
+    </G>
+  );
+}

@@ -1,0 +1,73 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { getSideToMove } from '../../chess/fen';
+import { findCheckedKing } from '../../chess/rules';
+import type { SpeechLineId } from '../../curriculum/speechLines';
+import type { BoardArrow } from '../../types/board';
+import type { Square, UciMove } from '../../types/chess';
+import { Chessboard, type BoardDisplayProps } from './Chessboard';
+import { PromotionChooser } from './PromotionChooser';
+import { useMoveFeedback } from './useMoveFeedback';
+import { useMoveInput } from './useMoveInput';
+
+interface PlayableBoardProps extends BoardDisplayProps {
+  /** `move` lets the side to move play, `tap` reports single squares, and `none` ignores touches. */
+  inputMode: 'move' | 'tap' | 'none';
+  /** Receives only legal moves. */
+  onMove?: (move: UciMove) => void;
+  onSquareTap?: (square: Square) => void;
+  /** Speaks the reason for an illegal move, and the promotion question. */
+  onSpeak: (lineIds: SpeechLineId[]) => void;
+}
+
+/** The board of every activity: adds move input, promotion, check and move sounds to `Chessboard`. */
+export function PlayableBoard({
+  inputMode,
+  onMove,
+  onSquareTap,
+  onSpeak,
+  marks,
+  ...displayProps
+}: PlayableBoardProps): ReactElement {
+  const { fen, size } = displayProps;
+  const { state, pressSquare, choosePromotion } = useMoveInput({
+    fen,
+    isEnabled: inputMode === 'move',
+    onMove,
+    onSpeak,
+  });
+  const checkSquare = useMemo(() => findCheckedKing(fen), [fen]);
+  useMoveFeedback(fen);
+
+  function handleSquarePress(square: Square): void {
+    if (inputMode === 'move') {
+      pressSquare(square);
+    } else if (inputMode === 'tap') {
+      onSquareTap?.(square);
+    }
+  }
+
+  const attacks = state.phase === 'moveRejected' ? state.attacks : [];
+  const attackArrows = attacks.map(({ from, to }): BoardArrow => ({ from, to, kind: 'threat' }));
+  return (
+    <View>
+      <Chessboard
+        {...displayProps}
+        marks={{
+          // On a dimmed board a worried king could give the answer away.
+          checkSquare: marks.isDimmed ? null : checkSquare,
+          ...marks,
+          isDimmed: marks.isDimmed || state.phase === 'choosingPromotion',
+          arrows: attackArrows.length > 0 ? attackArrows : marks.arrows,
+        }}
+        selectedSquare={'from' in state ? state.from : null}
+        destinationSquares={state.phase === 'pieceSelected' ? state.destinations : []}
+        draggableColor={inputMode === 'move' ? getSideToMove(fen) : null}
+        onSquarePress={handleSquarePress}
+      />
+      {state.phase === 'choosingPromotion' && (
+        <PromotionChooser color={getSideToMove(fen)} boardSize={size} onChoose={choosePromotion} />
+      )}
+    </View>
+  );
+}

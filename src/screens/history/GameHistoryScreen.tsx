@@ -1,0 +1,3 @@
+export function GameHistoryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ParentHubScreen(): null {
+  return null;
+}

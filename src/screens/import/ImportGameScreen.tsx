@@ -1,0 +1,3 @@
+export function ImportGameScreen(): null {
+  return null;
+}

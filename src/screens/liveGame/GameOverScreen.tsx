@@ -1,0 +1,3 @@
+export function GameOverScreen(): null {
+  return null;
+}

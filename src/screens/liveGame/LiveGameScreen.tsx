@@ -1,0 +1,3 @@
+export function LiveGameScreen(): null {
+  return null;
+}

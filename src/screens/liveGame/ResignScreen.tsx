@@ -1,0 +1,3 @@
+export function ResignScreen(): null {
+  return null;
+}

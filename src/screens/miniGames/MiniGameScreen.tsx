@@ -1,0 +1,3 @@
+export function MiniGameScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MiniGamesScreen(): null {
+  return null;
+}

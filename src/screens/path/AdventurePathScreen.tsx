@@ -1,0 +1,3 @@
+export function AdventurePathScreen(): null {
+  return null;
+}

@@ -1,0 +1,141 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { CoachCharacter } from '../../components/coach/CoachCharacter';
+import { ParentScreenLayout } from '../../components/layout/ParentScreenLayout';
+import {
+  countNicknameCharacters,
+  MAX_NICKNAME_LENGTH,
+  normalizeNickname,
+  validateNickname,
+} from '../../progress/nickname';
+import type { ProfileDraft } from '../../progress/profileDraft';
+import { MIN_LEVEL, type ChildProfile } from '../../types/profile';
+import { AVATAR_BACKDROP_TONES } from '../../ui/avatarPalettes';
+import { Button } from '../../ui/components/Button';
+import { Card } from '../../ui/components/Card';
+import { MeasuredView } from '../../ui/components/MeasuredView';
+import { Text } from '../../ui/components/Text';
+import { TextField } from '../../ui/components/TextField';
+import { TONES, useColors } from '../../ui/theme';
+import { RADIUS } from '../../ui/tokens';
+import { AvatarColorPicker } from './AvatarColorPicker';
+import { ExperiencePicker } from './ExperiencePicker';
+import { LevelModeControl } from './LevelModeControl';
+import { LevelStepper } from './LevelStepper';
+
+interface ProfileFormProps {
+  title: string;
+  /** The profile to edit; absent for a new one. */
+  profile?: ChildProfile;
+  /** Receives a valid draft with a normalised nickname. */
+  onSave: (draft: ProfileDraft) => void;
+  onBack?: () => void;
+}
+
+export function ProfileForm({ title, profile, onSave, onBack }: ProfileFormProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const nicknameInput = useRef<TextInput>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [draft, setDraft] = useState<ProfileDraft>({
+    nickname: profile?.nickname ?? '',
+    avatarColor: profile?.avatarColor ?? 'orange',
+    levelMode: profile?.levelMode ?? 'auto',
+    level: profile?.level ?? MIN_LEVEL,
+    experience: 'beginner',
+  });
+  const nicknameError = validateNickname(draft.nickname);
+  const visibleError = isSubmitted || nicknameError === 'tooLong' ? nicknameError : null;
+
+  function updateDraft(changes: Partial<ProfileDraft>): void {
+    setDraft({ ...draft, ...changes });
+  }
+
+  function submitDraft(): void {
+    setIsSubmitted(true);
+    if (nicknameError) {
+      nicknameInput.current?.focus();
+    } else {
+      onSave({ ...draft, nickname: normalizeNickname(draft.nickname) });
+    }
+  }
+
+  return (
+    <ParentScreenLayout
+      title={title}
+      onBack={onBack}
+      footer={<Button label={t('common.save')} onPress={submitDraft} />}
+    >
+      <MeasuredView style={styles.preview}>
+        {({ height }) => (
+          <>
+            <View
+              style={[
+                styles.backdrop,
+                { backgroundColor: colors[TONES[AVATAR_BACKDROP_TONES[draft.avatarColor]].face] },
+              ]}
+            />
+            <CoachCharacter avatarColor={draft.avatarColor} pose='talking' maxHeight={height} />
+          </>
+        )}
+      </MeasuredView>
+      <Card>
+        <TextField
+          ref={nicknameInput}
+          label={t('profileForm.nickname')}
+          value={draft.nickname}
+          onChangeText={(nickname) => updateDraft({ nickname })}
+          autoCapitalize='words'
+          autoComplete='off'
+          autoCorrect={false}
+          returnKeyType='done'
+          errorMessage={
+            visibleError
+              ? t(`profileForm.nicknameErrors.${visibleError}`, { maximum: MAX_NICKNAME_LENGTH })
+              : undefined
+          }
+          trailing={
+            <Text variant='caption' color='textSecondary'>
+              {t('profileForm.nicknameCount', {
+                characterCount: countNicknameCharacters(draft.nickname),
+                maximum: MAX_NICKNAME_LENGTH,
+              })}
+            </Text>
+          }
+        />
+        <AvatarColorPicker
+          value={draft.avatarColor}
+          onChange={(avatarColor) => updateDraft({ avatarColor })}
+        />
+      </Card>
+      <Card>
+        <Text variant='label'>{t('profileForm.level')}</Text>
+        <LevelModeControl
+          value={draft.levelMode}
+          onChange={(levelMode) => updateDraft({ levelMode })}
+        />
+        {draft.levelMode === 'manual' && (
+          <LevelStepper level={draft.level} onChange={(level) => updateDraft({ level })} />
+        )}
+        {draft.levelMode === 'auto' && !profile && (
+          <ExperiencePicker
+            value={draft.experience}
+            onChange={(experience) => updateDraft({ experience })}
+          />
+        )}
+      </Card>
+    </ParentScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { minHeight: 112, maxHeight: 280 },
+  backdrop: {
+    position: 'absolute',
+    bottom: '6%',
+    height: '86%',
+    aspectRatio: 1,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,3 @@
+export function ProfilePickerScreen(): null {
+  return null;
+}

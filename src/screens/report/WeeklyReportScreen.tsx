@@ -1,0 +1,3 @@
+export function WeeklyReportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScanScoresheetScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SoundSettingsScreen(): null {
+  return null;
+}
