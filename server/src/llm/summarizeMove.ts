@@ -1,5 +1,7 @@
 import type { TeachingMove } from '../../../contract/coachLine';
-import type { PositionStatus } from '../../../src/chess/rules';
+import { getSideToMove, setSideToMove } from '../../../src/chess/fen';
+import { getOppositeColor } from '../../../src/chess/pieces';
+import { findCheckedKing, type PositionStatus } from '../../../src/chess/rules';
 import { deriveMoveFacts, type MoveFacts } from '../../../src/coaching/replay/moveFacts';
 import { getBigIdea } from '../../../src/curriculum/bigIdeas';
 import { SPOKEN_PIECE_NAMES } from '../../../src/curriculum/coachVocabulary';
@@ -14,6 +16,9 @@ const STATUS_FACTS: Record<PositionStatus, string[]> = {
 };
 
 function deriveRequestedFacts({ fen, move }: TeachingMove): MoveFacts {
+  if (findCheckedKing(setSideToMove(fen, getOppositeColor(getSideToMove(fen))))) {
+    throw new RequestError('invalidRequest', `the side not to move is in check in fen ${fen}`);
+  }
   try {
     return deriveMoveFacts(fen, move);
   } catch {
