@@ -1,12 +1,10 @@
 import * as encoding from './encoding';
-import * as pieceSquareTables from './evaluation/pieceSquareTables';
+import * as pieceContributions from './pieceContributions';
 import { SquareList } from './SquareList';
-import * as zobrist from './zobrist';
 
 const { NO_PIECE, PAWN, BISHOP, KING, TYPE_MASK, COLOR_SHIFT, EXCHANGE_VALUES_CP } = encoding;
 const { NO_SQUARE, SQUARE_CODE_COUNT } = encoding;
-const { MIDDLEGAME_SCORES, ENDGAME_SCORES } = pieceSquareTables;
-const { PIECE_INDEX_KEYS, PIECE_VERIFICATION_KEYS } = zobrist;
+const { PIECE_CONTRIBUTIONS } = pieceContributions;
 
 /** The pieces of one color. */
 export class Side {
@@ -71,29 +69,25 @@ export class Board {
       side.kingSquare = to;
     }
 
-    const fromIndex = piece * SQUARE_CODE_COUNT + from;
-    const toIndex = piece * SQUARE_CODE_COUNT + to;
-    const indexKey = PIECE_INDEX_KEYS[fromIndex] ^ PIECE_INDEX_KEYS[toIndex];
-    this.indexHash ^= indexKey;
-    this.verificationHash ^= PIECE_VERIFICATION_KEYS[fromIndex] ^ PIECE_VERIFICATION_KEYS[toIndex];
-    this.middlegameScore += MIDDLEGAME_SCORES[toIndex] - MIDDLEGAME_SCORES[fromIndex];
-    this.endgameScore += ENDGAME_SCORES[toIndex] - ENDGAME_SCORES[fromIndex];
-    if (type === PAWN || type === KING) {
-      this.pawnKingHash ^= indexKey;
-    }
+    const contributions = PIECE_CONTRIBUTIONS[piece];
+    const removed = contributions[from];
+    const added = contributions[to];
+    this.indexHash ^= added.indexKey ^ removed.indexKey;
+    this.verificationHash ^= added.verificationKey ^ removed.verificationKey;
+    this.pawnKingHash ^= added.pawnKingKey ^ removed.pawnKingKey;
+    this.middlegameScore += added.middlegameScore - removed.middlegameScore;
+    this.endgameScore += added.endgameScore - removed.endgameScore;
   }
 
   private updateTotals(side: Side, piece: number, square: number, countChange: 1 | -1): void {
     const type = piece & TYPE_MASK;
-    const index = piece * SQUARE_CODE_COUNT + square;
-    const indexKey = PIECE_INDEX_KEYS[index];
-    this.indexHash ^= indexKey;
-    this.verificationHash ^= PIECE_VERIFICATION_KEYS[index];
-    this.middlegameScore += countChange * MIDDLEGAME_SCORES[index];
-    this.endgameScore += countChange * ENDGAME_SCORES[index];
-    if (type === PAWN || type === KING) {
-      this.pawnKingHash ^= indexKey;
-    } else {
+    const contribution = PIECE_CONTRIBUTIONS[piece][square];
+    this.indexHash ^= contribution.indexKey;
+    this.verificationHash ^= contribution.verificationKey;
+    this.pawnKingHash ^= contribution.pawnKingKey;
+    this.middlegameScore += countChange * contribution.middlegameScore;
+    this.endgameScore += countChange * contribution.endgameScore;
+    if (type !== PAWN && type !== KING) {
       side.pieceMaterialCp += countChange * EXCHANGE_VALUES_CP[type];
       side.bishopCount += type === BISHOP ? countChange : 0;
     }

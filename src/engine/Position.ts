@@ -11,7 +11,7 @@ const { WHITE, NO_PIECE, PAWN, TYPE_MASK, NO_SQUARE, NO_MOVE, encodePiece } = en
 const { CASTLING_FLAG, DOUBLE_PUSH_FLAG, SPECIAL_MOVE_MASK } = encoding;
 const { getOrigin, getDestination, getCapturedSquare, getCapturedType, getPromotionType } =
   encoding;
-const { SIDE_TO_MOVE_KEYS, CASTLING_KEYS, EN_PASSANT_KEYS } = zobrist;
+const { BLACK_TO_MOVE_KEY, CASTLING_KEYS, EN_PASSANT_KEYS } = zobrist;
 
 /** The state that cannot be derived when a move is taken back. */
 class UndoRecord {
@@ -113,7 +113,8 @@ export class Position {
 
   /** Returns the hash of everything but the piece placement. */
   getStateHash(): number {
-    const hash = SIDE_TO_MOVE_KEYS[this.sideToMove] ^ CASTLING_KEYS[this.castlingRights];
+    const sideKey = this.sideToMove === WHITE ? 0 : BLACK_TO_MOVE_KEY;
+    const hash = sideKey ^ CASTLING_KEYS[this.castlingRights];
     return this.enPassantSquare === NO_SQUARE ? hash : hash ^ EN_PASSANT_KEYS[this.enPassantSquare];
   }
 

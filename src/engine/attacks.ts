@@ -27,11 +27,12 @@ export function canAttack(pieces: Uint8Array, piece: number, from: number, to: n
 export function findCheapestAttacker(board: Board, target: number, color: number): number {
   const { pieces } = board;
   const pawn = (color << COLOR_SHIFT) | PAWN;
-  const pawnRankSquare = target - PAWN_PUSH_STEPS[color];
-  for (let from = pawnRankSquare + WEST; from <= pawnRankSquare + EAST; from += EAST - WEST) {
-    if (!(from & OFF_BOARD_MASK) && pieces[from] === pawn) {
-      return from;
-    }
+  const squareBehind = target - PAWN_PUSH_STEPS[color];
+  if (pieces[squareBehind + WEST] === pawn) {
+    return squareBehind + WEST;
+  }
+  if (pieces[squareBehind + EAST] === pawn) {
+    return squareBehind + EAST;
   }
 
   const { squares, count } = board.sides[color].nonPawns;

@@ -89,6 +89,10 @@ export function encodeMove(
   );
 }
 
+export function encodeCapture(move: EncodedMove, capturedType: number): EncodedMove {
+  return move | (capturedType << CAPTURED_SHIFT);
+}
+
 export function encodePromotion(move: EncodedMove, promotionType: number): EncodedMove {
   return move | (promotionType << PROMOTION_SHIFT);
 }

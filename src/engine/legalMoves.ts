@@ -8,8 +8,8 @@ import { convertToUci } from './notation';
 import type { Position } from './Position';
 
 const { findCheapestAttacker, findXrayAttacker, isOnSameRay } = attacks;
-const { NO_PIECE, KING, NO_SQUARE, EN_PASSANT_FLAG } = encoding;
-const { getOrigin, getDestination, getCapturedType } = encoding;
+const { NO_PIECE, NO_SQUARE, EN_PASSANT_FLAG } = encoding;
+const { getOrigin, getDestination } = encoding;
 
 function isKingDestinationSafe({ board, sideToMove }: Position, from: number, to: number): boolean {
   // Without the king, sliding attacks continue through its origin.
@@ -27,11 +27,8 @@ function isKingSafeAfterMove(position: Position, move: EncodedMove, kingSquare: 
   return attackerSquare === NO_SQUARE;
 }
 
-/** Tells whether the pseudo-legal `move` keeps its own king safe and captures no king. */
+/** Tells whether the pseudo-legal `move` keeps its own king safe. */
 export function isMoveLegal(position: Position, move: EncodedMove): boolean {
-  if (getCapturedType(move) === KING) {
-    return false;
-  }
   const { board, sideToMove, checkerSquare } = position;
   const { kingSquare } = board.sides[sideToMove];
   if (kingSquare === NO_SQUARE) {

@@ -5,16 +5,27 @@ import type { EncodedMove } from './encoding';
 import * as geometry from './geometry';
 import type { MoveList } from './MoveList';
 import type { Position } from './Position';
+import * as rays from './rays';
 
 const { findCheapestAttacker, isPathClear } = attacks;
 const { CASTLING_RULES } = castling;
-const { NO_PIECE, PAWN, KNIGHT, QUEEN, KING, TYPE_MASK, COLOR_SHIFT } = encoding;
-const { NO_SQUARE, OFF_BOARD_MASK, LAST_RANK, getRelativeRank } = encoding;
-const { CASTLING_FLAG, DOUBLE_PUSH_FLAG, EN_PASSANT_FLAG, encodeMove, encodePromotion } = encoding;
-const { PAWN_PUSH_STEPS, PIECE_STEPS, EAST, WEST, isSlider } = geometry;
+const { WHITE, BLACK, NO_PIECE, PAWN, KNIGHT, BISHOP, ROOK, QUEEN, KING, TYPE_MASK } = encoding;
+const { NO_SQUARE, OFF_BOARD_MASK, LAST_RANK, encodePiece, getRelativeRank } = encoding;
+const { CASTLING_FLAG, DOUBLE_PUSH_FLAG, EN_PASSANT_FLAG } = encoding;
+const { encodeMove, encodeCapture, encodePromotion } = encoding;
+const { PAWN_PUSH_STEPS, EAST, WEST } = geometry;
+const { FIRST_RAY_LINKS } = rays;
 
 const PAWN_START_RANK = 1;
 const PRE_PROMOTION_RANK = LAST_RANK - 1;
+
+/** Indexed by the capturing color. Bit `piece` is set for every enemy piece except the king. */
+const CAPTURABLE_PIECE_MASKS = [BLACK, WHITE].map((enemyColor) =>
+  [PAWN, KNIGHT, BISHOP, ROOK, QUEEN].reduce(
+    (mask, type) => mask | (1 << encodePiece(enemyColor, type)),
+    0,
+  ),
+);
 
 function addPromotions(list: MoveList, move: EncodedMove): void {
   for (let type: number = QUEEN; type >= KNIGHT; type -= 1) {
@@ -22,8 +33,9 @@ function addPromotions(list: MoveList, move: EncodedMove): void {
   }
 }
 
-function addPawnCapture(list: MoveList, move: EncodedMove, isPromotion: boolean): void {
-  if (isPromotion) {
+function addPawnCapture(position: Position, from: number, to: number, list: MoveList): void {
+  const move = encodeMove(from, to, PAWN, position.board.pieces[to] & TYPE_MASK);
+  if (getRelativeRank(to, position.sideToMove) === LAST_RANK) {
     addPromotions(list, move);
   } else {
     list.addMove(move);
@@ -31,24 +43,36 @@ function addPawnCapture(list: MoveList, move: EncodedMove, isPromotion: boolean)
 }
 
 function addTacticalPawnMoves(position: Position, list: MoveList): void {
-  const { board, sideToMove, enPassantSquare } = position;
+  const { board, sideToMove } = position;
   const { pieces } = board;
   const { squares, count } = board.sides[sideToMove].pawns;
   const pushStep = PAWN_PUSH_STEPS[sideToMove];
+  const capturableMask = CAPTURABLE_PIECE_MASKS[sideToMove];
   for (let index = 0; index < count; index += 1) {
     const from = squares[index];
     const pushSquare = from + pushStep;
-    const isPromotion = ((pushSquare + pushStep) & OFF_BOARD_MASK) !== 0;
-    if (isPromotion && pieces[pushSquare] === NO_PIECE) {
+    // A square beyond the edge holds no piece, so it needs no test of its own.
+    if (capturableMask & (1 << pieces[pushSquare + WEST])) {
+      addPawnCapture(position, from, pushSquare + WEST, list);
+    }
+    if (capturableMask & (1 << pieces[pushSquare + EAST])) {
+      addPawnCapture(position, from, pushSquare + EAST, list);
+    }
+    const reachesLastRank = (pushSquare + pushStep) & OFF_BOARD_MASK;
+    if (reachesLastRank && pieces[pushSquare] === NO_PIECE) {
       addPromotions(list, encodeMove(from, pushSquare, PAWN, NO_PIECE));
     }
-    for (let to = pushSquare + WEST; to <= pushSquare + EAST; to += EAST - WEST) {
-      const target = to & OFF_BOARD_MASK ? NO_PIECE : pieces[to];
-      if (target !== NO_PIECE && target >> COLOR_SHIFT !== sideToMove) {
-        addPawnCapture(list, encodeMove(from, to, PAWN, target & TYPE_MASK), isPromotion);
-      } else if (to === enPassantSquare && to !== NO_SQUARE) {
-        list.addMove(encodeMove(from, to, PAWN, PAWN) | EN_PASSANT_FLAG);
-      }
+  }
+}
+
+function addEnPassantCaptures(
+  { board, sideToMove, enPassantSquare }: Position,
+  list: MoveList,
+): void {
+  const victimSquare = enPassantSquare - PAWN_PUSH_STEPS[sideToMove];
+  for (const from of [victimSquare + WEST, victimSquare + EAST]) {
+    if (board.pieces[from] === encodePiece(sideToMove, PAWN)) {
+      list.addMove(encodeMove(from, enPassantSquare, PAWN, PAWN) | EN_PASSANT_FLAG);
     }
   }
 }
@@ -70,39 +94,35 @@ function addQuietPawnMoves({ board, sideToMove }: Position, list: MoveList): voi
   }
 }
 
-function addPieceCaptures(pieces: Uint8Array, from: number, list: MoveList): void {
-  const piece = pieces[from];
-  const type = piece & TYPE_MASK;
-  const color = piece >> COLOR_SHIFT;
-  const steps = PIECE_STEPS[type];
-  const canSlide = isSlider(type);
-  for (let index = steps.length - 1; index >= 0; index -= 1) {
-    const step = steps[index];
-    for (let to = from + step; !(to & OFF_BOARD_MASK); to += step) {
-      const target = pieces[to];
-      if (target !== NO_PIECE) {
-        if (target >> COLOR_SHIFT !== color) {
-          list.addMove(encodeMove(from, to, type, target & TYPE_MASK));
-        }
-        break;
+function addPieceCaptures({ board, sideToMove }: Position, list: MoveList): void {
+  const { pieces } = board;
+  const { squares, count } = board.sides[sideToMove].nonPawns;
+  const capturableMask = CAPTURABLE_PIECE_MASKS[sideToMove];
+  for (let index = 0; index < count; index += 1) {
+    const from = squares[index];
+    let link = FIRST_RAY_LINKS[pieces[from] & TYPE_MASK][from];
+    while (link) {
+      const target = pieces[link.square];
+      if (target && capturableMask & (1 << target)) {
+        list.addMove(encodeCapture(link.move, target & TYPE_MASK));
       }
-      if (!canSlide) {
-        break;
-      }
+      link = target ? link.nextIfOccupied : link.nextIfEmpty;
     }
   }
 }
 
-function addQuietPieceMoves(pieces: Uint8Array, from: number, list: MoveList): void {
-  const type = pieces[from] & TYPE_MASK;
-  const steps = PIECE_STEPS[type];
-  const canSlide = isSlider(type);
-  for (let index = steps.length - 1; index >= 0; index -= 1) {
-    const step = steps[index];
-    for (let to = from + step; !(to & OFF_BOARD_MASK) && pieces[to] === NO_PIECE; to += step) {
-      list.addMove(encodeMove(from, to, type, NO_PIECE));
-      if (!canSlide) {
-        break;
+function addQuietPieceMoves({ board, sideToMove }: Position, list: MoveList): void {
+  const { pieces } = board;
+  const { squares, count } = board.sides[sideToMove].nonPawns;
+  for (let index = 0; index < count; index += 1) {
+    const from = squares[index];
+    let link = FIRST_RAY_LINKS[pieces[from] & TYPE_MASK][from];
+    while (link) {
+      if (pieces[link.square] === NO_PIECE) {
+        list.addMove(link.move);
+        link = link.nextIfEmpty;
+      } else {
+        link = link.nextIfOccupied;
       }
     }
   }
@@ -129,21 +149,16 @@ export function addCastlingMoves(position: Position, list: MoveList): void {
 
 /** Appends the captures and promotions. They are pseudo-legal: filter them with `isMoveLegal`. */
 export function addTacticalMoves(position: Position, list: MoveList): void {
-  const { pieces, sides } = position.board;
-  const { squares, count } = sides[position.sideToMove].nonPawns;
   addTacticalPawnMoves(position, list);
-  for (let index = 0; index < count; index += 1) {
-    addPieceCaptures(pieces, squares[index], list);
+  addPieceCaptures(position, list);
+  if (position.enPassantSquare !== NO_SQUARE) {
+    addEnPassantCaptures(position, list);
   }
 }
 
 /** Appends every pseudo-legal move that `addTacticalMoves` omits. */
 export function addQuietMoves(position: Position, list: MoveList): void {
-  const { pieces, sides } = position.board;
-  const { squares, count } = sides[position.sideToMove].nonPawns;
   addCastlingMoves(position, list);
-  for (let index = 0; index < count; index += 1) {
-    addQuietPieceMoves(pieces, squares[index], list);
-  }
+  addQuietPieceMoves(position, list);
   addQuietPawnMoves(position, list);
 }

@@ -60,3 +60,8 @@ export function isLosingExchange({ board, sideToMove }: Position, move: EncodedM
     capturedCp < estimateRecapture(board, getOrigin(move), getDestination(move), sideToMove ^ 1)
   );
 }
+
+/** Tells whether the side to move wins material by capturing on `square`. Ignores pins. */
+export function canWinPiece({ board, sideToMove }: Position, square: number): boolean {
+  return estimateRecapture(board, square, square, sideToMove) > 0;
+}

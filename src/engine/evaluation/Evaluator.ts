@@ -3,7 +3,7 @@ import * as encoding from '../encoding';
 import type { EvaluationOptions } from '../Engine';
 import type { Position } from '../Position';
 import * as endgame from './endgame';
-import { evaluatePawnStructure, type PawnStructureScore } from './pawnStructure';
+import { evaluatePawnStructure, type PawnStructureScores } from './pawnStructure';
 
 const { WHITE, BLACK, NO_SQUARE } = encoding;
 const { getMopUpBonus, getWinningScale } = endgame;
@@ -26,7 +26,7 @@ export class Evaluator {
   private readonly noiseCp: number;
   private readonly noiseSeed: number;
   private readonly usesEndgameRules: boolean;
-  private readonly pawnStructureCache = new Map<number, PawnStructureScore>();
+  private readonly pawnStructureCache = new Map<number, PawnStructureScores>();
 
   constructor(position: Position, options: EvaluationOptions) {
     const { noiseCp = 0, noiseSeed = 0, usesEndgameRules = true } = options;
@@ -52,10 +52,11 @@ export class Evaluator {
     const pawnStructure = this.getPawnStructure(board);
     const middlegameScore = board.middlegameScore + pawnStructure.middlegameScore;
     const endgameScore = board.endgameScore + pawnStructure.endgameScore;
-    const middlegameWeight = getMiddlegameWeight(white.pieceMaterialCp + black.pieceMaterialCp);
+    const materialCp = white.pieceMaterialCp + black.pieceMaterialCp;
     const score =
       endgameScore +
-      middlegameWeight * (middlegameScore - endgameScore) +
+      getMiddlegameWeight(materialCp) * (middlegameScore - endgameScore) +
+      (materialCp === 0 ? pawnStructure.promotionRaceScore : 0) +
       (white.bishopCount > 1 ? BISHOP_PAIR_BONUS_CP : 0) -
       (black.bishopCount > 1 ? BISHOP_PAIR_BONUS_CP : 0);
 
@@ -70,7 +71,7 @@ export class Evaluator {
       : score * getWinningScale(black, white) - getMopUpBonus(black, white);
   }
 
-  private getPawnStructure(board: Board): PawnStructureScore {
+  private getPawnStructure(board: Board): PawnStructureScores {
     let score = this.pawnStructureCache.get(board.pawnKingHash);
     if (score === undefined) {
       score = evaluatePawnStructure(board);

@@ -1,12 +1,14 @@
 import type { Board } from '../Board';
 import * as encoding from '../encoding';
 import * as geometry from '../geometry';
+import type { PhaseScores } from './pieceSquareTables';
 
 const { WHITE, BLACK, NO_SQUARE, BOARD_WIDTH, LAST_RANK, getFile, getRelativeRank } = encoding;
 const { PAWN_PUSH_STEPS, getKingDistance } = geometry;
 
 const ISOLATED_PAWN_PENALTY_CP = 10;
 const DOUBLED_PAWN_PENALTY_CP = 14;
+const UNSTOPPABLE_PAWN_BONUS_CP = 450;
 
 /** These are indexed by the pawn's relative rank. */
 const PASSED_PAWN_MIDDLEGAME_BONUSES_CP = [0, 0, 4, 10, 24, 50, 90, 0];
@@ -16,10 +18,14 @@ const PASSED_PAWN_KING_DISTANCE_WEIGHTS_CP = [0, 0, 0, 4, 9, 14, 18, 0];
 /** Indexed by the relative rank of the rearmost pawn on a file beside the king; 7 means none. */
 const KING_SHELTER_PENALTIES_CP = [0, 0, 6, 14, 18, 20, 20, 26];
 
-/** Scores from White's side that depend only on the pawns and kings. */
-export interface PawnStructureScore {
-  middlegameScore: number;
-  endgameScore: number;
+export interface PawnStructureScores extends PhaseScores {
+  /** Applies only when both sides have nothing but pawns and kings. */
+  promotionRaceScore: number;
+}
+
+interface SideScores extends PhaseScores {
+  /** The moves to promotion of the fastest pawn that no pawn or king can stop, or Infinity. */
+  promotionDistance: number;
 }
 
 /**
@@ -52,6 +58,14 @@ function getKingDistanceLead({ sides }: Board, pawnSquare: number, color: number
   return getKingDistance(enemyKing, stopSquare) - getKingDistance(ownKing, stopSquare);
 }
 
+/** The rule of the square, on the cautious assumption that the enemy king moves first. */
+function outrunsEnemyKing({ sides }: Board, pawnSquare: number, color: number): boolean {
+  const { kingSquare } = sides[color ^ 1];
+  const moveCount = LAST_RANK - getRelativeRank(pawnSquare, color);
+  const promotionSquare = pawnSquare + moveCount * PAWN_PUSH_STEPS[color];
+  return kingSquare === NO_SQUARE || getKingDistance(kingSquare, promotionSquare) > moveCount + 1;
+}
+
 function getKingShelterPenalty(board: Board, color: number): number {
   const { kingSquare } = board.sides[color];
   if (kingSquare === NO_SQUARE) {
@@ -66,13 +80,14 @@ function getKingShelterPenalty(board: Board, color: number): number {
   );
 }
 
-function evaluateSide(board: Board, color: number): PawnStructureScore {
+function evaluateSide(board: Board, color: number): SideScores {
   const { squares, count } = board.sides[color].pawns;
   const ownRanks = rearmostRanks[color];
   const enemyRanks = rearmostRanks[color ^ 1];
   let weaknessPenalty = 0;
-  let middlegameScore = -getKingShelterPenalty(board, color);
+  let middlegameScore = 0;
   let endgameScore = 0;
+  let promotionDistance = Infinity;
   for (let index = 0; index < count; index += 1) {
     const square = squares[index];
     const fileIndex = getFile(square) + 1;
@@ -93,16 +108,25 @@ function evaluateSide(board: Board, color: number): PawnStructureScore {
       endgameScore +=
         PASSED_PAWN_ENDGAME_BONUSES_CP[rank] +
         PASSED_PAWN_KING_DISTANCE_WEIGHTS_CP[rank] * getKingDistanceLead(board, square, color);
+      if (outrunsEnemyKing(board, square, color)) {
+        promotionDistance = Math.min(promotionDistance, LAST_RANK - rank);
+      }
     }
   }
   return {
-    middlegameScore: middlegameScore - weaknessPenalty,
+    middlegameScore: middlegameScore - weaknessPenalty - getKingShelterPenalty(board, color),
     endgameScore: endgameScore - weaknessPenalty,
+    promotionDistance,
   };
 }
 
+/** A lead of two moves wins the race whichever side is to move. */
+function getPromotionRaceBonus(own: SideScores, enemy: SideScores): number {
+  return own.promotionDistance + 1 < enemy.promotionDistance ? UNSTOPPABLE_PAWN_BONUS_CP : 0;
+}
+
 /** Scores isolated, doubled and passed pawns, and the pawns that shelter each king. */
-export function evaluatePawnStructure(board: Board): PawnStructureScore {
+export function evaluatePawnStructure(board: Board): PawnStructureScores {
   recordRearmostRanks(board, WHITE);
   recordRearmostRanks(board, BLACK);
   const white = evaluateSide(board, WHITE);
@@ -110,5 +134,6 @@ export function evaluatePawnStructure(board: Board): PawnStructureScore {
   return {
     middlegameScore: white.middlegameScore - black.middlegameScore,
     endgameScore: white.endgameScore - black.endgameScore,
+    promotionRaceScore: getPromotionRaceBonus(white, black) - getPromotionRaceBonus(black, white),
   };
 }

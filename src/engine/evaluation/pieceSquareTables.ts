@@ -1,24 +1,26 @@
 import {
   BISHOP,
-  BLACK,
-  BOARD_WIDTH,
-  encodePiece,
   getFile,
   getRelativeRank,
   KING,
   KNIGHT,
+  LAST_RANK,
+  BOARD_WIDTH,
   PAWN,
-  PIECE_CODE_COUNT,
   QUEEN,
   ROOK,
-  SQUARE_CODE_COUNT,
   WHITE,
 } from '../encoding';
-import { BOARD_SQUARES, getCenterDistance } from '../geometry';
+import { getCenterDistance } from '../geometry';
+
+/** Centipawns from White's side. The evaluation blends them by the material that is left. */
+export interface PhaseScores {
+  middlegameScore: number;
+  endgameScore: number;
+}
 
 /** All values are centipawns. */
 interface PieceWeights {
-  type: number;
   middlegameValue: number;
   endgameValue: number;
   /** Subtracted in the endgame for each step away from the center. */
@@ -27,9 +29,8 @@ interface PieceWeights {
   middlegameBonuses: number[][];
 }
 
-const PIECE_WEIGHTS: PieceWeights[] = [
-  {
-    type: PAWN,
+const WEIGHTS_BY_TYPE: Record<number, PieceWeights> = {
+  [PAWN]: {
     middlegameValue: 85,
     endgameValue: 110,
     endgameCenterWeight: 0,
@@ -44,8 +45,7 @@ const PIECE_WEIGHTS: PieceWeights[] = [
       [0, 0, 0, 0],
     ],
   },
-  {
-    type: KNIGHT,
+  [KNIGHT]: {
     middlegameValue: 325,
     endgameValue: 340,
     endgameCenterWeight: 9,
@@ -60,8 +60,7 @@ const PIECE_WEIGHTS: PieceWeights[] = [
       [-55, -20, -22, -18],
     ],
   },
-  {
-    type: BISHOP,
+  [BISHOP]: {
     middlegameValue: 330,
     endgameValue: 340,
     endgameCenterWeight: 5,
@@ -76,8 +75,7 @@ const PIECE_WEIGHTS: PieceWeights[] = [
       [-16, -10, -16, -12],
     ],
   },
-  {
-    type: ROOK,
+  [ROOK]: {
     middlegameValue: 470,
     endgameValue: 560,
     endgameCenterWeight: 1,
@@ -92,8 +90,7 @@ const PIECE_WEIGHTS: PieceWeights[] = [
       [-6, -4, 4, 10],
     ],
   },
-  {
-    type: QUEEN,
+  [QUEEN]: {
     middlegameValue: 960,
     endgameValue: 1040,
     endgameCenterWeight: 6,
@@ -108,8 +105,7 @@ const PIECE_WEIGHTS: PieceWeights[] = [
       [-22, -16, -8, 2],
     ],
   },
-  {
-    type: KING,
+  [KING]: {
     middlegameValue: 0,
     endgameValue: 30,
     endgameCenterWeight: 10,
@@ -124,38 +120,22 @@ const PIECE_WEIGHTS: PieceWeights[] = [
       [18, 32, 0, -6],
     ],
   },
-];
+};
 
 /** Indexed by relative rank. */
 const ENDGAME_PAWN_ADVANCE_BONUSES = [0, 0, 0, 4, 10, 20, 35, 0];
 
-function getMiddlegameScore(weights: PieceWeights, square: number, color: number): number {
-  const row = BOARD_WIDTH - 1 - getRelativeRank(square, color);
+/** Returns the value of a piece plus the bonus for its square. */
+export function getPieceSquareScore(color: number, type: number, square: number): PhaseScores {
+  const weights = WEIGHTS_BY_TYPE[type];
+  const rank = getRelativeRank(square, color);
   const column = Math.min(getFile(square), BOARD_WIDTH - 1 - getFile(square));
-  return weights.middlegameValue + weights.middlegameBonuses[row][column];
+  const middlegameBonus = weights.middlegameBonuses[LAST_RANK - rank][column];
+  const advanceBonus = type === PAWN ? ENDGAME_PAWN_ADVANCE_BONUSES[rank] : 0;
+  const endgameBonus = advanceBonus - weights.endgameCenterWeight * getCenterDistance(square);
+  const sign = color === WHITE ? 1 : -1;
+  return {
+    middlegameScore: (sign * (weights.middlegameValue + middlegameBonus)) | 0,
+    endgameScore: (sign * (weights.endgameValue + endgameBonus)) | 0,
+  };
 }
-
-function getEndgameScore(weights: PieceWeights, square: number, color: number): number {
-  const advanceBonus =
-    weights.type === PAWN ? ENDGAME_PAWN_ADVANCE_BONUSES[getRelativeRank(square, color)] : 0;
-  return (
-    weights.endgameValue + advanceBonus - weights.endgameCenterWeight * getCenterDistance(square)
-  );
-}
-
-function buildTable(getScore: typeof getMiddlegameScore): Int16Array {
-  const table = new Int16Array(PIECE_CODE_COUNT * SQUARE_CODE_COUNT);
-  for (const weights of PIECE_WEIGHTS) {
-    const whiteOffset = encodePiece(WHITE, weights.type) * SQUARE_CODE_COUNT;
-    const blackOffset = encodePiece(BLACK, weights.type) * SQUARE_CODE_COUNT;
-    for (const square of BOARD_SQUARES) {
-      table[whiteOffset + square] = getScore(weights, square, WHITE);
-      table[blackOffset + square] = -getScore(weights, square, BLACK);
-    }
-  }
-  return table;
-}
-
-/** Material plus placement, from White's side, indexed by `piece * SQUARE_CODE_COUNT + square`. */
-export const MIDDLEGAME_SCORES = buildTable(getMiddlegameScore);
-export const ENDGAME_SCORES = buildTable(getEndgameScore);

@@ -1,12 +1,14 @@
 import * as encoding from '../encoding';
 import type { EncodedMove } from '../encoding';
+import * as legalMoves from '../legalMoves';
 import * as moveGeneration from '../moveGeneration';
-import { MoveList } from '../MoveList';
 import type { Position } from '../Position';
 import * as staticExchange from '../staticExchange';
 import * as movePredicates from './movePredicates';
+import { MoveQueue } from './MoveQueue';
 
 const { NO_MOVE, MOVE_SQUARES_MASK, getMovedType } = encoding;
+const { isMoveLegal } = legalMoves;
 const { addQuietMoves, addTacticalMoves } = moveGeneration;
 const { isQuietCheck, isPseudoLegal } = movePredicates;
 const { getMaterialGain, isLosingExchange } = staticExchange;
@@ -19,24 +21,23 @@ const SECOND_KILLER_STAGE = 4;
 const GENERATE_QUIET_STAGE = 5;
 const QUIET_STAGE = 6;
 const LOSING_TACTICAL_STAGE = 7;
+const FINISHED_STAGE = 8;
 
 /** Later quiet moves so rarely cause a cutoff that sorting them costs more than it saves. */
 const SORTED_QUIET_MOVE_COUNT = 5;
 
 /**
- * Hands out the pseudo-legal moves of one ply, the most promising first. Most nodes end after a
+ * Hands out the moves of one ply, the most promising first. Most nodes end after a
  * move or two, so each group of moves is generated only when the previous one has run out.
  */
 export class MovePicker {
-  /** When set before the quiet moves are generated, those that give no check are left out. */
+  /** When true, quiet moves that give no check are left out, except for the hash move. */
   skipsQuietMoves = false;
   private readonly position: Position;
   private readonly historyScores: Int32Array;
-  private readonly list = new MoveList();
-  private readonly scores: number[] = [];
-  private readonly losingMoves = new MoveList();
+  private readonly queue = new MoveQueue();
+  private readonly losingMoves = new MoveQueue();
   private stage: number = HASH_MOVE_STAGE;
-  private nextIndex = 0;
   private hashMove: EncodedMove = NO_MOVE;
   /** Killer moves: the last two quiet moves that caused a cutoff at this ply. */
   private firstKiller: EncodedMove = NO_MOVE;
@@ -48,10 +49,10 @@ export class MovePicker {
     this.historyScores = historyScores;
   }
 
-  /** Prepares `pickMove`. `hashMove` is the transposition table's best move, or NO_MOVE. */
-  startAllMoves(hashMove: EncodedMove): void {
+  /** Prepares `pickLegalMove`. `hashMove` is the transposition table's best move, or NO_MOVE. */
+  startAllMoves(hashMove: EncodedMove, skipsQuietMoves: boolean): void {
     this.hashMove = isPseudoLegal(this.position, hashMove) ? hashMove : NO_MOVE;
-    this.skipsQuietMoves = false;
+    this.skipsQuietMoves = skipsQuietMoves;
     this.stage = HASH_MOVE_STAGE;
   }
 
@@ -62,22 +63,21 @@ export class MovePicker {
   }
 
   /** Returns NO_MOVE after the last move. */
-  pickMove(): EncodedMove {
-    let move: EncodedMove = NO_MOVE;
-    while (move === NO_MOVE && this.stage < LOSING_TACTICAL_STAGE) {
-      const { stage } = this;
-      move = this.runStage(stage);
-      if (move === NO_MOVE || (stage !== WINNING_TACTICAL_STAGE && stage !== QUIET_STAGE)) {
-        this.stage = stage + 1;
+  pickLegalMove(): EncodedMove {
+    while (this.stage !== FINISHED_STAGE) {
+      const move = this.runStage();
+      if (move !== NO_MOVE && isMoveLegal(this.position, move)) {
+        return move;
       }
     }
-    return move === NO_MOVE ? this.pickLosingTacticalMove() : move;
+    return NO_MOVE;
   }
 
-  /** Returns the next capture or promotion that loses no material, or NO_MOVE. */
+  /** Returns the next pseudo-legal capture or promotion that loses no material, or NO_MOVE. */
   pickWinningTacticalMove(): EncodedMove {
-    while (this.nextIndex < this.list.count) {
-      const move = this.takeBestMove();
+    const { queue } = this;
+    while (queue.takenCount < queue.count) {
+      const move = queue.takeBestMove();
       if (move !== this.hashMove) {
         if (!isLosingExchange(this.position, move)) {
           return move;
@@ -96,106 +96,80 @@ export class MovePicker {
     }
   }
 
-  private runStage(stage: number): EncodedMove {
-    switch (stage) {
+  /** Returns a pseudo-legal move, or NO_MOVE when the stage has none. */
+  private runStage(): EncodedMove {
+    // The stages that run most often come first, since the cases are compared in order.
+    switch (this.stage) {
+      case QUIET_STAGE:
+        return this.pickQuietMove() || this.finishStage(NO_MOVE);
+      case WINNING_TACTICAL_STAGE:
+        return this.pickWinningTacticalMove() || this.finishStage(NO_MOVE);
+      case LOSING_TACTICAL_STAGE:
+        return this.losingMoves.takeNextMove() || this.finishStage(NO_MOVE);
       case HASH_MOVE_STAGE:
-        return this.hashMove;
+        return this.finishStage(this.hashMove);
       case GENERATE_TACTICAL_STAGE:
         this.generateTacticalMoves();
-        return NO_MOVE;
-      case WINNING_TACTICAL_STAGE:
-        return this.pickWinningTacticalMove();
-      case FIRST_KILLER_STAGE:
-        return this.isUsableKiller(this.firstKiller) ? this.firstKiller : NO_MOVE;
-      case SECOND_KILLER_STAGE:
-        return this.isUsableKiller(this.secondKiller) ? this.secondKiller : NO_MOVE;
+        return this.finishStage(NO_MOVE);
       case GENERATE_QUIET_STAGE:
         this.generateQuietMoves();
-        return NO_MOVE;
+        return this.finishStage(NO_MOVE);
+      case FIRST_KILLER_STAGE:
+        return this.finishStage(this.isUsableKiller(this.firstKiller) ? this.firstKiller : NO_MOVE);
+      case SECOND_KILLER_STAGE:
+        return this.finishStage(
+          this.isUsableKiller(this.secondKiller) ? this.secondKiller : NO_MOVE,
+        );
       default:
-        return this.pickQuietMove();
+        return NO_MOVE;
     }
   }
 
+  private finishStage(lastMove: EncodedMove): EncodedMove {
+    this.stage += 1;
+    return lastMove;
+  }
+
   private isUsableKiller(move: EncodedMove): boolean {
-    return move !== this.hashMove && isPseudoLegal(this.position, move);
+    return move !== this.hashMove && !this.skipsQuietMoves && isPseudoLegal(this.position, move);
   }
 
   /** Orders by the most valuable victim, then by the least valuable attacker. */
   private generateTacticalMoves(): void {
-    const { list, scores } = this;
-    list.count = 0;
-    this.losingMoves.count = 0;
-    this.nextIndex = 0;
-    addTacticalMoves(this.position, list);
-    for (let index = 0; index < list.count; index += 1) {
-      const move = list.moves[index];
+    const { queue } = this;
+    queue.clearMoves();
+    this.losingMoves.clearMoves();
+    addTacticalMoves(this.position, queue);
+    const { moves, scores, count } = queue;
+    for (let index = 0; index < count; index += 1) {
+      const move = moves[index];
       scores[index] = getMaterialGain(move) - getMovedType(move);
     }
   }
 
   /** Orders by how often each move has caused a cutoff elsewhere in the search. */
   private generateQuietMoves(): void {
-    const { list, scores, position, historyScores, skipsQuietMoves } = this;
+    const { queue, position, historyScores, skipsQuietMoves } = this;
     const { hashMove, firstKiller, secondKiller } = this;
-    const { moves } = list;
-    list.count = 0;
-    addQuietMoves(position, list);
+    queue.clearMoves();
+    addQuietMoves(position, queue);
+    const { moves, scores, count } = queue;
     let keptCount = 0;
-    for (let index = 0; index < list.count; index += 1) {
+    for (let index = 0; index < count; index += 1) {
       const move = moves[index];
-      const wasPicked =
-        move === hashMove ||
-        ((move === firstKiller || move === secondKiller) && this.isUsableKiller(move));
+      const isKiller = move === firstKiller || move === secondKiller;
+      const wasPicked = move === hashMove || (isKiller && this.isUsableKiller(move));
       if (!wasPicked && (!skipsQuietMoves || isQuietCheck(position, move))) {
         moves[keptCount] = move;
         scores[keptCount] = historyScores[move & MOVE_SQUARES_MASK];
         keptCount += 1;
       }
     }
-    list.count = keptCount;
-    this.nextIndex = 0;
+    queue.count = keptCount;
   }
 
   private pickQuietMove(): EncodedMove {
-    const { list, nextIndex } = this;
-    if (nextIndex >= list.count) {
-      return NO_MOVE;
-    }
-    if (nextIndex < SORTED_QUIET_MOVE_COUNT) {
-      return this.takeBestMove();
-    }
-    this.nextIndex += 1;
-    return list.moves[nextIndex];
-  }
-
-  private pickLosingTacticalMove(): EncodedMove {
-    const { losingMoves } = this;
-    if (losingMoves.count === 0) {
-      return NO_MOVE;
-    }
-    losingMoves.count -= 1;
-    return losingMoves.moves[losingMoves.count];
-  }
-
-  /** One step of a selection sort. */
-  private takeBestMove(): EncodedMove {
-    const { scores, nextIndex } = this;
-    const { moves, count } = this.list;
-    let bestIndex = nextIndex;
-    let bestScore = scores[nextIndex];
-    for (let index = nextIndex + 1; index < count; index += 1) {
-      if (scores[index] > bestScore) {
-        bestIndex = index;
-        bestScore = scores[index];
-      }
-    }
-    const move = moves[bestIndex];
-    if (bestIndex !== nextIndex) {
-      moves[bestIndex] = moves[nextIndex];
-      scores[bestIndex] = scores[nextIndex];
-    }
-    this.nextIndex = nextIndex + 1;
-    return move;
+    const { queue } = this;
+    return queue.takenCount < SORTED_QUIET_MOVE_COUNT ? queue.takeBestMove() : queue.takeNextMove();
   }
 }

@@ -23,6 +23,7 @@ export class SearchFrame {
   beta = 0;
   /** True when the node needs an exact score, rather than a comparison with one bound. */
   isPrincipalNode = false;
+  isInCheck = false;
   staticScore = 0;
   /** The move being searched; NO_MOVE for a null move. */
   move: EncodedMove = NO_MOVE;

@@ -1,19 +1,17 @@
 import * as encoding from '../encoding';
 import type { EncodedMove } from '../encoding';
-import * as legalMoves from '../legalMoves';
 import * as scores from '../scores';
-import * as movePredicates from './movePredicates';
+import * as depthAdjustments from './depthAdjustments';
 import * as pruning from './pruning';
 import * as quiescence from './quiescence';
 import type { SearchContext } from './SearchContext';
 import type { SearchFrame } from './SearchFrame';
 import * as transpositionTable from './TranspositionTable';
 
+const { getLateMoveReduction, isExtendedCheck } = depthAdjustments;
 const { NO_MOVE, TACTICAL_MOVE_MASK } = encoding;
-const { isMoveLegal } = legalMoves;
-const { isQuietCheck } = movePredicates;
 const { isSafelyAboveBeta, hasDecisiveLead, canTryNullMove, getNullMoveDepth } = pruning;
-const { areQuietMovesFutile, getLateMoveReduction } = pruning;
+const { areQuietMovesFutile } = pruning;
 const { searchQuiescence } = quiescence;
 const { DRAW_SCORE_CP, INFINITE_SCORE_CP, MATE_SCORE_CP, MAX_PLY } = scores;
 const { LOWER_BOUND, UPPER_BOUND, EXACT_BOUND } = transpositionTable;
@@ -77,6 +75,7 @@ function expandNode(context: SearchContext, frame: SearchFrame): number {
     }
   }
   frame.bestMove = entry === null ? NO_MOVE : entry.bestMove;
+  frame.isInCheck = position.isInCheck();
   frame.staticScore = context.evaluator.evaluatePosition();
 
   if (isSafelyAboveBeta(frame, position)) {
@@ -102,42 +101,27 @@ function searchFirstMove(context: SearchContext, frame: SearchFrame): number {
   frame.score = -INFINITE_SCORE_CP;
   frame.bound = UPPER_BOUND;
   frame.searchedMoveCount = 0;
-  frame.picker.startAllMoves(frame.bestMove);
+  frame.picker.startAllMoves(frame.bestMove, areQuietMovesFutile(frame));
   return searchNextMove(context, frame);
-}
-
-function pickLegalMove({ position }: SearchContext, frame: SearchFrame): EncodedMove {
-  const { picker } = frame;
-  const skipsQuietMoves = areQuietMovesFutile(frame, position);
-  picker.skipsQuietMoves = skipsQuietMoves;
-  for (let move = picker.pickMove(); move !== NO_MOVE; move = picker.pickMove()) {
-    const isSkipped =
-      skipsQuietMoves && !(move & TACTICAL_MOVE_MASK) && !isQuietCheck(position, move);
-    if (!isSkipped && isMoveLegal(position, move)) {
-      return move;
-    }
-  }
-  return NO_MOVE;
 }
 
 /** The first move gets the full window. A later one is first only tested against alpha. */
 function searchNextMove(context: SearchContext, frame: SearchFrame): number {
-  const move = pickLegalMove(context, frame);
+  const move = frame.picker.pickLegalMove();
   if (move === NO_MOVE) {
     return finishMoves(context, frame);
   }
-  const wasInCheck = context.position.isInCheck();
+  const { position } = context;
   makeMove(context, frame, move);
   frame.searchedMoveCount += 1;
-  const givesCheck = context.position.isInCheck();
-  // Check extension: a check costs no depth.
-  frame.childDepth = givesCheck && context.usesQuiescence ? frame.depth : frame.depth - 1;
+  const isExtended = context.usesQuiescence && isExtendedCheck(position, move);
+  frame.childDepth = isExtended ? frame.depth : frame.depth - 1;
 
   if (frame.searchedMoveCount === 1) {
     frame.resumePoint = 'afterFullSearch';
     return searchChild(context, frame, frame.childDepth, frame.alpha, frame.beta);
   }
-  const reduction = wasInCheck || givesCheck ? 0 : getLateMoveReduction(frame);
+  const reduction = getLateMoveReduction(frame, position);
   frame.resumePoint = reduction > 0 ? 'afterReducedSearch' : 'afterZeroWindowSearch';
   return searchChild(context, frame, frame.childDepth - reduction, frame.alpha, frame.alpha + 1);
 }

@@ -1,17 +1,15 @@
-import * as encoding from '../encoding';
 import type { Position } from '../Position';
 import * as scores from '../scores';
 import type { SearchFrame } from './SearchFrame';
 
-const { TACTICAL_MOVE_MASK } = encoding;
 const { MIN_MATE_SCORE_CP } = scores;
 
 /**
- * The rules that skip or shorten unpromising branches. To keep short tactics visible, none of them
- * applies in check, and none skips or reduces a capture, a promotion or a check.
+ * The rules that skip unpromising branches. To keep short tactics visible, none of them
+ * applies in check, and none skips a capture, a promotion or a check.
  */
 
-const REVERSE_FUTILITY_MAX_DEPTH = 4;
+const REVERSE_FUTILITY_MAX_DEPTH = 2;
 const REVERSE_FUTILITY_MARGIN_PER_PLY_CP = 90;
 
 const NULL_MOVE_MIN_DEPTH = 2;
@@ -20,15 +18,6 @@ const NULL_MOVE_DEPTH_PER_EXTRA_REDUCTION = 6;
 
 const FUTILITY_MAX_DEPTH = 3;
 const FUTILITY_MARGIN_PER_PLY_CP = 100;
-/** Indexed by depth: the number of searched moves after which quiet moves are skipped. */
-const LATE_MOVE_COUNTS = [0, 6, 10, 16];
-
-const REDUCTION_MIN_DEPTH = 3;
-const UNREDUCED_MOVE_COUNT = 2;
-const REDUCTION_BASE = 0.6;
-const REDUCTION_SCALE = 0.45;
-const MAX_MOVE_COUNT = 256;
-const LOGARITHMS = Array.from({ length: MAX_MOVE_COUNT }, (_, value) => Math.log(value));
 
 /**
  * Tells whether the side to move stands above beta and may be assumed to have a useful move. With
@@ -40,7 +29,7 @@ export function isSafelyAboveBeta(frame: SearchFrame, position: Position): boole
     !frame.isPrincipalNode &&
     frame.beta > -MIN_MATE_SCORE_CP &&
     position.board.sides[position.sideToMove].pieceMaterialCp > 0 &&
-    !position.isInCheck()
+    !frame.isInCheck
   );
 }
 
@@ -57,38 +46,19 @@ export function canTryNullMove(frame: SearchFrame): boolean {
   return frame.depth >= NULL_MOVE_MIN_DEPTH;
 }
 
+/** Where the depth allows it, one ply remains, so that the opponent's mating threats are seen. */
 export function getNullMoveDepth({ depth }: SearchFrame): number {
-  return depth - NULL_MOVE_BASE_REDUCTION - ((depth / NULL_MOVE_DEPTH_PER_EXTRA_REDUCTION) | 0);
+  const reducedDepth =
+    depth - NULL_MOVE_BASE_REDUCTION - ((depth / NULL_MOVE_DEPTH_PER_EXTRA_REDUCTION) | 0);
+  return reducedDepth === 0 ? 1 : reducedDepth;
 }
 
-/** Futility and late move pruning: near the leaves, further quiet moves will not reach alpha. */
-export function areQuietMovesFutile(frame: SearchFrame, position: Position): boolean {
-  const { depth } = frame;
+/** Futility pruning: the deficit to alpha is too large for a quiet move to make up in time. */
+export function areQuietMovesFutile(frame: SearchFrame): boolean {
   return (
-    depth <= FUTILITY_MAX_DEPTH &&
+    frame.depth <= FUTILITY_MAX_DEPTH &&
+    frame.staticScore + frame.depth * FUTILITY_MARGIN_PER_PLY_CP <= frame.alpha &&
     !frame.isPrincipalNode &&
-    frame.alpha > -MIN_MATE_SCORE_CP &&
-    (frame.staticScore + depth * FUTILITY_MARGIN_PER_PLY_CP <= frame.alpha ||
-      (frame.searchedMoveCount >= LATE_MOVE_COUNTS[depth] && frame.score > -MIN_MATE_SCORE_CP)) &&
-    !position.isInCheck()
+    !frame.isInCheck
   );
-}
-
-/**
- * Late move reductions: returns the plies to take off the first search of `frame.move`, which
- * neither gives nor answers a check. The move is searched again in full if it then beats alpha.
- */
-export function getLateMoveReduction(frame: SearchFrame): number {
-  const { depth, searchedMoveCount } = frame;
-  if (
-    depth < REDUCTION_MIN_DEPTH ||
-    searchedMoveCount <= UNREDUCED_MOVE_COUNT ||
-    frame.move & TACTICAL_MOVE_MASK
-  ) {
-    return 0;
-  }
-  const baseReduction = frame.isPrincipalNode ? 0 : REDUCTION_BASE;
-  const reduction =
-    (baseReduction + REDUCTION_SCALE * LOGARITHMS[depth] * LOGARITHMS[searchedMoveCount]) | 0;
-  return reduction < frame.childDepth ? reduction : frame.childDepth - 1;
 }

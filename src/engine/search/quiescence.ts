@@ -34,19 +34,17 @@ function searchMove(
 function searchEvasions(context: SearchContext, ply: number, alpha: number, beta: number): number {
   const { picker } = context.frames[ply];
   let bestScore = ply - MATE_SCORE_CP;
-  picker.startAllMoves(NO_MOVE);
+  picker.startAllMoves(NO_MOVE, false);
   while (bestScore < beta) {
-    const move = picker.pickMove();
+    const move = picker.pickLegalMove();
     if (move === NO_MOVE || (bestScore > -MIN_MATE_SCORE_CP && !(move & TACTICAL_MOVE_MASK))) {
       break;
     }
     if (context.nodeCount >= context.quiescenceNodeLimit) {
       return context.evaluator.evaluatePosition();
     }
-    if (isMoveLegal(context.position, move)) {
-      const score = searchMove(context, move, ply, bestScore > alpha ? bestScore : alpha, beta);
-      bestScore = score > bestScore ? score : bestScore;
-    }
+    const score = searchMove(context, move, ply, bestScore > alpha ? bestScore : alpha, beta);
+    bestScore = score > bestScore ? score : bestScore;
   }
   return bestScore;
 }
