@@ -6,6 +6,8 @@ export const LAND_HEIGHT = 900;
 
 interface Land {
   name: string;
+  /** What the child can do at the end of the land. */
+  goal: string;
   /** Where the picture's road passes, in node order. */
   nodeCenters: readonly (readonly [x: number, y: number])[];
 }
@@ -13,6 +15,7 @@ interface Land {
 export const LANDS: Record<LandNumber, Land> = {
   1: {
     name: 'Sunny Meadow',
+    goal: 'I can move every piece',
     nodeCenters: [
       [170, 832],
       [268, 742],
@@ -26,6 +29,7 @@ export const LANDS: Record<LandNumber, Land> = {
   },
   2: {
     name: 'Whispering Wood',
+    goal: 'I take pieces and keep mine',
     nodeCenters: [
       [236, 836],
       [286, 722],
@@ -39,6 +43,7 @@ export const LANDS: Record<LandNumber, Land> = {
   },
   3: {
     name: 'Crown Cove',
+    goal: 'I can give checkmate',
     nodeCenters: [
       [222, 836],
       [128, 746],
@@ -52,6 +57,7 @@ export const LANDS: Record<LandNumber, Land> = {
   },
   4: {
     name: 'Snowy Peak',
+    goal: 'I can play a whole game',
     nodeCenters: [
       [160, 836],
       [112, 722],
@@ -65,6 +71,7 @@ export const LANDS: Record<LandNumber, Land> = {
   },
   5: {
     name: 'Starlight Castle',
+    goal: 'I can plan, and finish',
     nodeCenters: [
       [170, 846],
       [276, 788],

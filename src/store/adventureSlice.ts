@@ -9,6 +9,7 @@ import {
   LAND_NUMBERS,
   REWARD_IDS,
   STAR_COUNTS,
+  type LandNumber,
   type RewardId,
   type StarCount,
 } from '../types/adventure';
@@ -29,7 +30,7 @@ const adventureProgressSchema = z.object({
   ),
   /** The node at which the path last showed the coach; null before the first visit. */
   coachNodeId: z.string().nullable(),
-  visitedLands: z.array(z.literal(LAND_NUMBERS)),
+  welcomedLands: z.array(z.literal(LAND_NUMBERS)),
   isEndingPresented: z.boolean(),
 });
 
@@ -54,7 +55,7 @@ function createInitialProgress(): AdventureProgress {
     completedNodes: [],
     ownedRewards: [],
     coachNodeId: null,
-    visitedLands: [],
+    welcomedLands: [],
     isEndingPresented: false,
   };
 }
@@ -117,12 +118,14 @@ export const adventureSlice = createSlice({
         ownedReward.presented = true;
       }
     },
-    coachArrived(state, { payload }: ProfileAction<{ nodeId: string }>) {
-      const progress = getOrCreateProgress(state, payload.profileId);
-      progress.coachNodeId = payload.nodeId;
-      progress.visitedLands = [
-        ...new Set([...progress.visitedLands, getPathNode(payload.nodeId).land]),
-      ];
+    coachMoved(state, { payload }: ProfileAction<{ nodeId: string }>) {
+      getOrCreateProgress(state, payload.profileId).coachNodeId = payload.nodeId;
+    },
+    landWelcomed(state, { payload }: ProfileAction<{ land: LandNumber }>) {
+      const { welcomedLands } = getOrCreateProgress(state, payload.profileId);
+      if (!welcomedLands.includes(payload.land)) {
+        welcomedLands.push(payload.land);
+      }
     },
     endingPresented(state, { payload }: PayloadAction<{ profileId: string }>) {
       getOrCreateProgress(state, payload.profileId).isEndingPresented = true;
@@ -154,7 +157,8 @@ export const {
   puzzleScored,
   rewardToggled,
   rewardPresented,
-  coachArrived,
+  coachMoved,
+  landWelcomed,
   endingPresented,
 } = adventureSlice.actions;
 export const { selectAdventureProgress } = adventureSlice.selectors;

@@ -1,4 +1,3 @@
-import type { PieceSymbol } from './chess';
 import type { RewardKind } from './coach';
 import type { BigIdeaId, PuzzleTier, PuzzleType } from './curriculum';
 
@@ -34,13 +33,7 @@ export type GameSetupId = 'pawnRace' | 'captureGame' | 'firstMate' | 'materialOd
 export type PathActivity = { bigIdeaId: BigIdeaId } & (
   | { kind: 'lesson'; refId: LessonId }
   | { kind: 'game'; refId: GameSetupId }
-  | {
-      kind: 'mini';
-      refId: PuzzleType;
-      tier: PuzzleTier;
-      /** When set, the node's puzzles hold only these pieces, because no other has been taught. */
-      allowedPieces?: readonly PieceSymbol[];
-    }
+  | { kind: 'mini'; refId: PuzzleType; tier: PuzzleTier }
 );
 
 export type PathNode = PathActivity & {

@@ -4,15 +4,6 @@ import type { Square, SquarePair, UciMove } from './chess';
 export const STEP_LINE_ROLES = ['prompt', 'hint', 'praise'] as const;
 export type StepLineRole = (typeof STEP_LINE_ROLES)[number];
 
-export interface LessonMarks extends BoardMarks {
-  /** A hand points at this square. */
-  pointerSquare?: Square;
-  /** The pieces whose material value is shown. */
-  valueSquares?: readonly Square[];
-  /** The piece that is selected while the child has selected no other. */
-  defaultSquare?: Square;
-}
-
 /** The child taps each of `answerSquares`, in any order. */
 export interface TapTask {
   kind: 'tap';
@@ -22,7 +13,7 @@ export interface TapTask {
 }
 
 /** The child plays one of `acceptedMoves`. */
-interface MoveTask {
+export interface MoveTask {
   kind: 'move';
   /** Every move that answers the prompt. The hint and the reveal use the first. */
   acceptedMoves: readonly UciMove[];
@@ -46,7 +37,9 @@ export type LessonStep<StepId extends string = string> = (TapTask | MoveTask | C
     /** Played automatically from `fen` before the prompt. */
     introMove?: UciMove;
     /** Shown with the prompt, until the child moves. */
-    promptMarks?: LessonMarks;
+    promptMarks?: BoardMarks;
+    /** The pieces whose material value is shown with the prompt. */
+    valueSquares?: readonly Square[];
     /** Drawn as threat arrows once the step is answered. */
     answerAttacks?: readonly SquarePair[];
     /** Shades the squares that the black king can reach, in every position of the step. */
@@ -54,7 +47,6 @@ export type LessonStep<StepId extends string = string> = (TapTask | MoveTask | C
   };
 
 export interface Lesson<StepId extends string = string> {
-  title: string;
   steps: readonly LessonStep<StepId>[];
   /** Spoken on the result screen. */
   summary: string;

@@ -1,17 +1,11 @@
-import {
-  findKingSquare,
-  getSideToMove,
-  listOccupiedSquares,
-  parsePlacement,
-} from '../../chess/fen';
+import { findKingSquare, getSideToMove, parsePlacement } from '../../chess/fen';
 import { getKingRegion } from '../../chess/kingRegion';
-import { getOppositeColor } from '../../chess/pieces';
+import { getOppositeColor, MATERIAL_VALUES } from '../../chess/pieces';
 import { getLegalDestinations, getPositionStatus, listAttackers } from '../../chess/rules';
 import { listAdjacentSquares } from '../../chess/squares';
 import { parseUciMove } from '../../chess/uci';
-import type { BoardArrow } from '../../types/board';
-import type { SquarePair } from '../../types/chess';
-import type { LessonMarks } from '../../types/lesson';
+import type { BoardArrow, BoardMarks } from '../../types/board';
+import type { Square, SquarePair } from '../../types/chess';
 import { findRouteMove } from './findRouteMove';
 import {
   getCollectorSquare,
@@ -21,6 +15,11 @@ import {
   REVEAL_MISS_COUNT,
   type LessonState,
 } from './lessonState';
+
+export interface LessonMarks extends BoardMarks {
+  /** The piece that is selected in advance, so that one tap moves it. */
+  defaultSquare?: Square;
+}
 
 function createThreatArrow({ from, to }: SquarePair): BoardArrow {
   return { from, to, kind: 'threat' };
@@ -49,10 +48,18 @@ function getPositionMarks(state: LessonState): LessonMarks {
   const step = getCurrentStep(state);
   const { fen, lastMove } = state.position;
   const regionSquares = step.showsKingRegion ? getKingRegion(fen, 'b') : [];
+  if (state.phase === 'playingIntro') {
+    return { regionSquares };
+  }
   switch (step.kind) {
     case 'tap':
       // Check arrows would give the answer away.
-      return { ...step.promptMarks, lastMove, regionSquares, ringSquares: state.foundSquares };
+      return {
+        ...step.promptMarks,
+        lastMove,
+        regionSquares,
+        highlightedSquares: state.foundSquares,
+      };
     case 'move':
       return { ...getCheckMarks(fen), lastMove, regionSquares };
     case 'collect':
@@ -94,19 +101,13 @@ function getRevealMarks(state: LessonState): LessonMarks {
   return { pointerSquare: to, defaultSquare: from, arrows: [{ from, to, kind: 'suggestion' }] };
 }
 
-/** Preselects the piece when the child has no choice of piece, so that one tap plays the move. */
 function getQuestionMarks(state: LessonState): LessonMarks {
   const step = getCurrentStep(state);
   switch (step.kind) {
     case 'tap':
       return {};
-    case 'move': {
-      const ownSquares = listOccupiedSquares(state.position.fen, 'w');
-      return {
-        ...step.promptMarks,
-        defaultSquare: ownSquares.length === 1 ? ownSquares[0] : undefined,
-      };
-    }
+    case 'move':
+      return { ...step.promptMarks };
     case 'collect':
       return {
         ...(state.position.lastMove ? {} : step.promptMarks),
@@ -115,8 +116,16 @@ function getQuestionMarks(state: LessonState): LessonMarks {
   }
 }
 
+function getValueMarks(state: LessonState): LessonMarks {
+  const { fen, valueSquares = [] } = getCurrentStep(state);
+  const berryPiles = [...parsePlacement(fen)]
+    .filter(([square]) => valueSquares.includes(square))
+    .map(([square, piece]) => ({ square, count: MATERIAL_VALUES[piece.type] }));
+  return state.position.fen === fen ? { berryPiles } : {};
+}
+
 export function getLessonMarks(state: LessonState): LessonMarks {
-  const marks = getPositionMarks(state);
+  const marks = { ...getPositionMarks(state), ...getValueMarks(state) };
   const { answerAttacks } = getCurrentStep(state);
   if (state.phase === 'praising' && answerAttacks) {
     return {

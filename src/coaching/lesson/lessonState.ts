@@ -1,6 +1,7 @@
+import { applyMove } from '../../chess/rules';
 import { LESSONS, type LessonStepId } from '../../curriculum/lessons';
 import type { SpeechLineId } from '../../curriculum/speechLines';
-import type { LessonId, StarCount } from '../../types/adventure';
+import type { LessonId } from '../../types/adventure';
 import type { Square, SquarePair, UciMove } from '../../types/chess';
 import type { CollectTask, LessonStep } from '../../types/lesson';
 
@@ -34,7 +35,7 @@ export type LessonState = LessonProgress &
     | { phase: 'playingMistake'; refutation: UciMove | null; positionBefore: LessonPosition }
     | { phase: 'playingFollowUp'; pendingMoves: readonly UciMove[] }
     | { phase: 'praising' }
-    | { phase: 'finished'; stars: StarCount }
+    | { phase: 'finished' }
   );
 
 export type LessonEvent =
@@ -47,6 +48,11 @@ export type LessonEvent =
 
 export function getCurrentStep({ lessonId, stepIndex }: LessonProgress): LessonStep<LessonStepId> {
   return LESSONS[lessonId].steps[stepIndex];
+}
+
+export function applyLessonMove({ fen }: LessonPosition, move: UciMove): LessonPosition {
+  const { from, to, fenAfter } = applyMove(fen, move);
+  return { fen: fenAfter, lastMove: { from, to } };
 }
 
 export function listRemainingSquares(state: LessonProgress, squares: readonly Square[]): Square[] {

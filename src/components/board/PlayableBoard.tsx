@@ -2,28 +2,26 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getSideToMove } from '../../chess/fen';
 import { findCheckedKing } from '../../chess/rules';
-import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { BoardArrow } from '../../types/board';
-import type { Square, UciMove } from '../../types/chess';
+import type { Square } from '../../types/chess';
 import { Chessboard, type BoardDisplayProps } from './Chessboard';
 import { PromotionChooser } from './PromotionChooser';
 import { useMoveFeedback } from './useMoveFeedback';
-import { useMoveInput } from './useMoveInput';
+import { useMoveInput, type MoveInputProps } from './useMoveInput';
 
-interface PlayableBoardProps extends BoardDisplayProps {
+interface PlayableBoardProps extends BoardDisplayProps, MoveInputProps {
   /** `move` lets the side to move play, `tap` reports single squares, and `none` ignores touches. */
   inputMode: 'move' | 'tap' | 'none';
-  /** Receives only legal moves. */
-  onMove?: (move: UciMove) => void;
   onSquareTap?: (square: Square) => void;
-  /** Speaks the reason for an illegal move, and the promotion question. */
-  onSpeak: (lineIds: SpeechLineId[]) => void;
 }
 
 /** The board of every activity: adds move input, promotion, check and move sounds to `Chessboard`. */
 export function PlayableBoard({
   inputMode,
+  defaultSquare,
   onMove,
+  onIllegalMove,
+  onTargetTap,
   onSquareTap,
   onSpeak,
   marks,
@@ -33,7 +31,10 @@ export function PlayableBoard({
   const { state, pressSquare, choosePromotion } = useMoveInput({
     fen,
     isEnabled: inputMode === 'move',
+    defaultSquare,
     onMove,
+    onIllegalMove,
+    onTargetTap,
     onSpeak,
   });
   const checkSquare = useMemo(() => findCheckedKing(fen), [fen]);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { getSideToMove, parsePlacement } from '../../chess/fen';
 import { getLegalDestinations } from '../../chess/rules';
 import { formatUciMove } from '../../chess/uci';
@@ -12,11 +12,22 @@ type MoveInputState =
   | { phase: 'choosingPromotion'; from: Square; to: Square }
   | { phase: 'moveRejected'; attacks: SquarePair[] };
 
-interface MoveInputOptions {
+export interface MoveInputProps {
+  /** The piece that is selected while the child has selected no other. */
+  defaultSquare?: Square;
+  /** Receives only legal moves. */
+  onMove?: (move: UciMove) => void;
+  /** Receives the reason for an illegal move, instead of `onSpeak`. */
+  onIllegalMove?: (reasonLineId: SpeechLineId) => void;
+  /** Receives a press on an empty square or an opposing piece while no piece is selected. */
+  onTargetTap?: (square: Square) => void;
+  /** Speaks the reason for an illegal move, and the promotion question. */
+  onSpeak: (lineIds: SpeechLineId[]) => void;
+}
+
+interface MoveInputOptions extends MoveInputProps {
   fen: string;
   isEnabled: boolean;
-  onMove?: (move: UciMove) => void;
-  onSpeak: (lineIds: SpeechLineId[]) => void;
 }
 
 interface MoveInput {
@@ -28,24 +39,46 @@ interface MoveInput {
 
 const IDLE_STATE: MoveInputState = { phase: 'idle' };
 
-/** Turns square presses into legal moves, and explains the illegal ones. */
-export function useMoveInput({ fen, isEnabled, onMove, onSpeak }: MoveInputOptions): MoveInput {
-  const [state, setState] = useState<MoveInputState>(IDLE_STATE);
-  const [previousFen, setPreviousFen] = useState(fen);
-  if (fen !== previousFen || (!isEnabled && state.phase !== 'idle')) {
-    setPreviousFen(fen);
-    setState(IDLE_STATE);
-  }
-
-  function pressSquare(square: Square): void {
-    const piece = parsePlacement(fen).get(square);
-    if (piece?.color === getSideToMove(fen)) {
-      setState({
+/** Returns null unless the side to move has a piece on `square`. */
+function selectPiece(fen: string, square: Square): MoveInputState | null {
+  const piece = parsePlacement(fen).get(square);
+  return piece?.color === getSideToMove(fen)
+    ? {
         phase: 'pieceSelected',
         from: square,
         piece,
         destinations: getLegalDestinations(fen, square),
-      });
+      }
+    : null;
+}
+
+/** Turns square presses into legal moves, and explains the illegal ones. */
+export function useMoveInput({
+  fen,
+  isEnabled,
+  defaultSquare,
+  onMove,
+  onIllegalMove,
+  onTargetTap,
+  onSpeak,
+}: MoveInputOptions): MoveInput {
+  const [inputState, setState] = useState<MoveInputState>(IDLE_STATE);
+  const [previousFen, setPreviousFen] = useState(fen);
+  if (fen !== previousFen || (!isEnabled && inputState.phase !== 'idle')) {
+    setPreviousFen(fen);
+    setState(IDLE_STATE);
+  }
+
+  const defaultSelection = useMemo(
+    () => defaultSquare && selectPiece(fen, defaultSquare),
+    [defaultSquare, fen],
+  );
+  const state = 'from' in inputState ? inputState : (defaultSelection ?? inputState);
+
+  function pressSquare(square: Square): void {
+    const selection = selectPiece(fen, square);
+    if (selection) {
+      setState(selection);
     } else if (state.phase === 'pieceSelected') {
       const move = { from: state.from, to: square };
       if (state.destinations.includes(square)) {
@@ -53,6 +86,8 @@ export function useMoveInput({ fen, isEnabled, onMove, onSpeak }: MoveInputOptio
       } else {
         rejectMove(state.piece, move);
       }
+    } else {
+      onTargetTap?.(square);
     }
   }
 
@@ -69,7 +104,11 @@ export function useMoveInput({ fen, isEnabled, onMove, onSpeak }: MoveInputOptio
   function rejectMove(piece: Piece, move: SquarePair): void {
     const { lineId, attacks } = explainIllegalMove(fen, piece, move);
     setState({ phase: 'moveRejected', attacks });
-    onSpeak([lineId]);
+    if (onIllegalMove) {
+      onIllegalMove(lineId);
+    } else {
+      onSpeak([lineId]);
+    }
   }
 
   function choosePromotion(promotion: PieceSymbol | null): void {

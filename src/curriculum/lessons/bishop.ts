@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const BISHOP_LESSON = {
-  title: 'The bishop',
   steps: [
     {
       id: 'bishop.identify',

@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const CANDIDATE_MOVES_LESSON = {
-  title: 'Look twice',
   steps: [
     {
       id: 'candidateMoves.freePawn',
@@ -16,7 +15,8 @@ export const CANDIDATE_MOVES_LESSON = {
       id: 'candidateMoves.largerCapture',
       kind: 'move',
       fen: '6k1/5pp1/7p/1p2r3/8/6BP/5PP1/1R4K1 w - - 0 1',
-      promptMarks: { arrows: [{ from: 'b1', to: 'b5', kind: 'suggestion' }], valueSquares: ['b5'] },
+      valueSquares: ['b5'],
+      promptMarks: { arrows: [{ from: 'b1', to: 'b5', kind: 'suggestion' }] },
       acceptedMoves: ['g3e5'],
       prompt: 'You could take that pawn again. Is there something even better?',
       hint: 'Ask your other pieces, too. What can your bishop see?',
@@ -26,7 +26,8 @@ export const CANDIDATE_MOVES_LESSON = {
       id: 'candidateMoves.mate',
       kind: 'move',
       fen: '6k1/5ppp/8/7q/8/6NP/5PP1/3R2K1 w - - 0 1',
-      promptMarks: { arrows: [{ from: 'g3', to: 'h5', kind: 'suggestion' }], valueSquares: ['h5'] },
+      valueSquares: ['h5'],
+      promptMarks: { arrows: [{ from: 'g3', to: 'h5', kind: 'suggestion' }] },
       acceptedMoves: ['d1d8'],
       prompt: 'Wow, you could take the queen! Is there something even better?',
       hint: 'Their king is shut in. Which check would win the game?',

@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const CASTLING_LESSON = {
-  title: 'Castling',
   steps: [
     {
       id: 'castling.clearPath',

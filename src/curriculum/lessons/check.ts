@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const CHECK_LESSON = {
-  title: 'Check',
   steps: [
     {
       id: 'check.give',

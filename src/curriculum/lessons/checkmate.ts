@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const CHECKMATE_LESSON = {
-  title: 'Checkmate',
   steps: [
     {
       id: 'checkmate.escape',

@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const DEFENDERS_LESSON = {
-  title: 'Free or guarded',
   steps: [
     {
       id: 'defenders.undefended',

@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const DEVELOPMENT_LESSON = {
-  title: 'The whole team',
   steps: [
     {
       id: 'development.queenSquare',

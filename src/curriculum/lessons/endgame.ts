@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const ENDGAME_LESSON = {
-  title: 'Finishing',
   steps: [
     {
       id: 'endgame.simplify',

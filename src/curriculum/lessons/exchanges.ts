@@ -1,13 +1,12 @@
 import type { Lesson } from '../../types/lesson';
 
 export const EXCHANGES_LESSON = {
-  title: 'Swaps',
   steps: [
     {
       id: 'exchanges.values',
       kind: 'tap',
       fen: '8/8/1n3q2/8/3p4/8/1r3b2/8 w - - 0 1',
-      promptMarks: { valueSquares: ['b6', 'f6', 'd4', 'b2', 'f2'] },
+      valueSquares: ['b6', 'f6', 'd4', 'b2', 'f2'],
       answerSquares: ['f6'],
       hintSquares: ['b2', 'f6'],
       prompt: 'Strong pieces are worth more berries. Who has the biggest pile?',
@@ -18,7 +17,7 @@ export const EXCHANGES_LESSON = {
       id: 'exchanges.winning',
       kind: 'move',
       fen: '8/5p2/p3r3/1p6/3N4/8/6P1/8 w - - 0 1',
-      promptMarks: { valueSquares: ['d4', 'e6', 'b5'] },
+      valueSquares: ['d4', 'e6', 'b5'],
       acceptedMoves: ['d4e6'],
       followUpMoves: ['f7e6'],
       prompt: 'Your knight is worth three. What can he take that is worth more?',
@@ -29,7 +28,7 @@ export const EXCHANGES_LESSON = {
       id: 'exchanges.equal',
       kind: 'move',
       fen: '8/7p/p5n1/1p6/8/3B4/6P1/8 w - - 0 1',
-      promptMarks: { valueSquares: ['d3', 'g6', 'b5'] },
+      valueSquares: ['d3', 'g6', 'b5'],
       acceptedMoves: ['d3g6'],
       followUpMoves: ['h7g6'],
       prompt: 'Is it a fair swap? Take a piece worth the same as your bishop.',
@@ -40,7 +39,7 @@ export const EXCHANGES_LESSON = {
       id: 'exchanges.losing',
       kind: 'move',
       fen: '8/2p5/3n3p/8/8/8/3Q4/8 w - - 0 1',
-      promptMarks: { valueSquares: ['d2', 'd6', 'h6'] },
+      valueSquares: ['d2', 'd6', 'h6'],
       acceptedMoves: ['d2h6'],
       prompt: 'Careful, one swap is bad! What can your queen take safely?',
       hint: 'Nine berries for three is not fair. Who has no guard?',

@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const FORKS_LESSON = {
-  title: 'Forks',
   steps: [
     {
       id: 'forks.findTargets',

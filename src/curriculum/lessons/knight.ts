@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const KNIGHT_LESSON = {
-  title: 'The knight',
   steps: [
     {
       id: 'knight.jump',

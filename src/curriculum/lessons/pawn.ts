@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const PAWN_LESSON = {
-  title: 'The pawn',
   steps: [
     {
       id: 'pawn.advance',

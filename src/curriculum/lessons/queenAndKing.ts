@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const QUEEN_AND_KING_LESSON = {
-  title: 'The queen and king',
   steps: [
     {
       id: 'queenAndKing.straight',

@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const QUEEN_MATE_LESSON = {
-  title: 'Queen and king together',
   steps: [
     {
       id: 'queenMate.restrict',

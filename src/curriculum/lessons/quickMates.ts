@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const QUICK_MATES_LESSON = {
-  title: 'Quick mates',
   steps: [
     {
       id: 'quickMates.weakPawn',

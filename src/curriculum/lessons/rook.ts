@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const ROOK_LESSON = {
-  title: 'The rook',
   steps: [
     {
       id: 'rook.identify',
@@ -38,8 +37,9 @@ export const ROOK_LESSON = {
       id: 'rook.capture',
       kind: 'move',
       fen: '8/2p5/8/5n2/8/2R5/8/8 w - - 0 1',
+      promptMarks: { glowSquares: ['c3'] },
       acceptedMoves: ['c3c7'],
-      prompt: 'The dark pieces are theirs. Which one can your rook land on?',
+      prompt: 'Tap your rook first. Which of their dark pieces can he land on?',
       hint: 'Look along his straight lines. Who is standing there?',
       praise: 'You took it! A taken piece hops off the board.',
     },

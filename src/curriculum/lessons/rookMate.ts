@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const ROOK_MATE_LESSON = {
-  title: 'Two rooks',
   steps: [
     {
       id: 'rookMate.cutOff',

@@ -1,7 +1,6 @@
 import type { Lesson } from '../../types/lesson';
 
 export const THREATS_LESSON = {
-  title: 'Their turn matters',
   steps: [
     {
       id: 'threats.findTarget',

@@ -17,6 +17,7 @@ const SCRIPT_LINES: Record<ScriptLineId, string> = Object.fromEntries(
 export const LESSON_LINES = {
   ...SCRIPT_LINES,
   'lesson.watch': 'Watch this move!',
+  'lesson.selectPiece': 'Tap one of your light pieces first. Which one will move?',
   'lesson.nextAnswer': 'That is one! Where is the other?',
   'lesson.reveal.tap': 'Let’s do it together. Can you tap where I am pointing?',
   'lesson.reveal.move': 'Let’s do it together. Can you follow my arrow?',
