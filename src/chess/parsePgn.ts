@@ -31,7 +31,7 @@ export interface MoveRejection {
   candidates: AppliedMove[];
 }
 
-export type PgnRejection =
+type PgnRejection =
   | MoveRejection
   | {
       status: 'rejected';

@@ -37,8 +37,14 @@ export function convertToReviewMoves({ moves, moveDetails }: ScanResponse): Revi
 }
 
 /** Returns null when a move before `index` is illegal. */
-export function getFenBefore(moves: readonly ReviewMove[], index: number): string | null {
+function getFenBefore(moves: readonly ReviewMove[], index: number): string | null {
   return index === 0 ? STANDARD_START_FEN : (moves[index - 1].legalMove?.fenAfter ?? null);
+}
+
+/** Returns the position before `index`, or before the illegal move when that comes earlier. */
+export function getLastKnownFen({ moves }: ScanReview, index: number): string {
+  const legalMoves = moves.slice(0, index).flatMap(({ legalMove }) => legalMove ?? []);
+  return legalMoves.pop()?.fenAfter ?? STANDARD_START_FEN;
 }
 
 /** Recomputes `legalMove` from `startIndex` onwards. An ambiguous move counts as illegal. */

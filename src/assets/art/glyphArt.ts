@@ -11,6 +11,7 @@ import FastForwardGlyph from './glyphs/fast-forward.svg';
 import FileGlyph from './glyphs/file.svg';
 import FlagGlyph from './glyphs/flag.svg';
 import GameGlyph from './glyphs/game.svg';
+import HapticsGlyph from './glyphs/haptics.svg';
 import HistoryGlyph from './glyphs/history.svg';
 import HomeGlyph from './glyphs/home.svg';
 import ImportGlyph from './glyphs/import.svg';
@@ -25,8 +26,10 @@ import PasteGlyph from './glyphs/paste.svg';
 import PhotoLibraryGlyph from './glyphs/photo-library.svg';
 import PlayGlyph from './glyphs/play.svg';
 import PlusGlyph from './glyphs/plus.svg';
+import PrivacyGlyph from './glyphs/privacy.svg';
 import ProfilesGlyph from './glyphs/profiles.svg';
 import PuzzleGlyph from './glyphs/puzzle.svg';
+import QuestionGlyph from './glyphs/question.svg';
 import ReplayGlyph from './glyphs/replay.svg';
 import RetryGlyph from './glyphs/retry.svg';
 import SettingsGlyph from './glyphs/settings.svg';
@@ -49,6 +52,7 @@ export const GLYPH_ART = {
   file: FileGlyph,
   flag: FlagGlyph,
   game: GameGlyph,
+  haptics: HapticsGlyph,
   history: HistoryGlyph,
   home: HomeGlyph,
   import: ImportGlyph,
@@ -63,8 +67,10 @@ export const GLYPH_ART = {
   photoLibrary: PhotoLibraryGlyph,
   play: PlayGlyph,
   plus: PlusGlyph,
+  privacy: PrivacyGlyph,
   profiles: ProfilesGlyph,
   puzzle: PuzzleGlyph,
+  question: QuestionGlyph,
   replay: ReplayGlyph,
   retry: RetryGlyph,
   settings: SettingsGlyph,

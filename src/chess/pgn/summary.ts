@@ -9,7 +9,11 @@ export interface PgnSummary {
   /** `YYYY-MM-DD`. */
   date: string | null;
   result: PgnResult;
+  /** The start of the movetext, which identifies a game without tags. */
+  movetextPreview: string;
 }
+
+const PREVIEW_LENGTH = 28;
 
 function getKnownValue(tags: PgnTags, name: string): string | null {
   const value = tags.get(name) ?? '';
@@ -18,7 +22,7 @@ function getKnownValue(tags: PgnTags, name: string): string | null {
 
 /** Reads no moves, so it is cheap enough for each row of a game list. */
 export function readPgnSummary(gameText: string): PgnSummary {
-  const { tags } = separateTags(gameText);
+  const { tags, movetext } = separateTags(gameText);
   const dateText = getKnownValue(tags, 'date') ?? getKnownValue(tags, 'utcdate') ?? '';
   return {
     white: getKnownValue(tags, 'white'),
@@ -26,5 +30,6 @@ export function readPgnSummary(gameText: string): PgnSummary {
     event: getKnownValue(tags, 'event'),
     date: /^\d{4}\D\d\d\D\d\d$/.test(dateText) ? dateText.replace(/\D/g, '-') : null,
     result: parseResult(tags.get('result') ?? ''),
+    movetextPreview: `${movetext.trim().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}…`,
   };
 }

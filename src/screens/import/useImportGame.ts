@@ -1,0 +1,110 @@
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { useSystemDialog } from '../../hooks/useSystemDialog';
+import type { GameInput } from '../../services/GameInputServices';
+import { selectPendingShare, shareConsumed } from '../../store/gameInputSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { SaveOutcome } from '../../store/saveExternalGame';
+import { createFailure, importGameInput, type ImportStep, validateGameText } from './importSteps';
+
+type ImportState =
+  | ImportStep
+  | { phase: 'idle' | 'loading' }
+  | { phase: 'saved'; outcome: SaveOutcome };
+
+export interface GameImport {
+  state: ImportState;
+  fieldText: string;
+  /** The games of an input that holds several. They stay listed after one is saved. */
+  listedGameTexts: string[] | null;
+  changeFieldText: (text: string) => void;
+  importFieldText: () => void;
+  importClipboardText: () => void;
+  importPickedFile: () => void;
+  chooseGame: (gameText: string) => void;
+  closeGameList: () => void;
+  showSavedGame: (outcome: SaveOutcome) => void;
+  resetState: () => void;
+}
+
+/** Longer pasted text is imported without being shown, because a text field lays out all of it. */
+const MAX_DISPLAYED_TEXT_LENGTH = 20_000;
+
+export function useImportGame(): GameImport {
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const openSystemDialog = useSystemDialog();
+  const isScreenActive = useIsScreenActive();
+  const pendingShare = useAppSelector(selectPendingShare);
+  const [state, setState] = useState<ImportState>({ phase: 'idle' });
+  const [fieldText, setFieldText] = useState('');
+  const [listedGameTexts, setListedGameTexts] = useState<string[] | null>(null);
+  const latestImport = useRef<Promise<ImportState>>(null);
+
+  async function readAndImport(pendingInput: Promise<GameInput | null>): Promise<ImportState> {
+    const input = await pendingInput;
+    if (!input) {
+      return { phase: 'idle' };
+    }
+    if (input.kind === 'text' && input.text && input.text.length <= MAX_DISPLAYED_TEXT_LENGTH) {
+      setFieldText(input.text);
+    }
+    setState({ phase: 'loading' });
+    setListedGameTexts(null);
+    // Parsing blocks the JavaScript thread, so the loading state renders first.
+    await new Promise((resolve) => setTimeout(resolve));
+    return importGameInput(services, input);
+  }
+
+  const startImport = useStableCallback(async (pendingInput: Promise<GameInput | null>) => {
+    Keyboard.dismiss();
+    const currentImport = readAndImport(pendingInput).catch(() => createFailure('unreadableInput'));
+    latestImport.current = currentImport;
+    const nextState = await currentImport;
+    if (latestImport.current === currentImport) {
+      setState(nextState);
+      setListedGameTexts(nextState.phase === 'choosingGame' ? nextState.gameTexts : null);
+    }
+  });
+
+  useEffect(() => {
+    if (pendingShare && isScreenActive) {
+      dispatch(shareConsumed());
+      void startImport(Promise.resolve(pendingShare));
+    }
+  }, [pendingShare, isScreenActive, dispatch, startImport]);
+
+  function resetState(): void {
+    latestImport.current = null;
+    setState({ phase: 'idle' });
+  }
+
+  return {
+    state,
+    fieldText,
+    listedGameTexts,
+    changeFieldText: (text) => {
+      setFieldText(text);
+      resetState();
+    },
+    importFieldText: () => startImport(Promise.resolve({ kind: 'text', text: fieldText })),
+    importClipboardText: () =>
+      startImport(services.readClipboardText().then((text) => ({ kind: 'text', text }))),
+    importPickedFile: () =>
+      startImport(
+        openSystemDialog(services.files.pickFile).then((uri) =>
+          uri ? { kind: 'file', uri } : null,
+        ),
+      ),
+    chooseGame: (gameText) => setState(validateGameText(gameText)),
+    closeGameList: () => {
+      setListedGameTexts(null);
+      resetState();
+    },
+    showSavedGame: (outcome) => setState({ phase: 'saved', outcome }),
+    resetState,
+  };
+}
