@@ -1,0 +1,77 @@
+import { applyMove } from '../../chess/rules';
+import { parseUciMove } from '../../chess/uci';
+import { getSquarePair, listWinningCaptures } from '../../coaching/risk/captures';
+import { pickLineVariant } from '../../curriculum/speechLines';
+import { EXCHANGE_VALUES_CP, PAWN } from '../../engine/encoding';
+import { parseFen } from '../../engine/positionFen';
+import type { MiniGame, PuzzleMarks } from '../../types/miniGame';
+import type { EvenBetterPuzzle } from '../../types/puzzle';
+import { calculatePrize } from '../evenBetter';
+import { calculateWonPrize, getPrizeCue } from './prizes';
+
+type BerryPiles = NonNullable<PuzzleMarks['berryPiles']>;
+
+/** Empty for an even exchange. */
+function listBaselinePiles({ fen, baselineMove }: EvenBetterPuzzle): BerryPiles {
+  const prize = calculatePrize(fen, baselineMove);
+  return prize?.kind === 'capture' && prize.netValue > 0
+    ? [{ square: parseUciMove(baselineMove).to, count: prize.netValue }]
+    : [];
+}
+
+/** One pile for each piece that can be won: the net value of its best capture. */
+function listCapturePiles(fen: string): BerryPiles {
+  const piles = listWinningCaptures(parseFen(fen)).map(({ move, gainCp }) => ({
+    square: getSquarePair(move).to,
+    count: gainCp / EXCHANGE_VALUES_CP[PAWN],
+  }));
+  return piles.filter((pile) => pile === piles.find(({ square }) => square === pile.square));
+}
+
+export const EVEN_BETTER_GAME: MiniGame<EvenBetterPuzzle> = {
+  tileTone: 'purple',
+
+  getIntro(puzzle) {
+    const { from, to, color, piece: type } = applyMove(puzzle.fen, puzzle.baselineMove);
+    const berryPiles = listBaselinePiles(puzzle);
+    return {
+      lineIds: [berryPiles.length > 0 ? 'evenBetter.intro.gain' : 'evenBetter.intro.evenExchange'],
+      marks: { movePreview: { from, to, piece: { color, type }, tone: 'neutral' }, berryPiles },
+    };
+  },
+
+  getQuestion(puzzle, { turns }) {
+    if (turns.length > 0) {
+      return { lineIds: ['evenBetter.question.capture'] };
+    }
+    // An outline replaces the preview, which would hide a piece that the child must reckon with.
+    const { from, to } = parseUciMove(puzzle.baselineMove);
+    return {
+      lineIds: ['evenBetter.question.first'],
+      marks: {
+        outlinedSquare: to,
+        arrows: [{ from, to, kind: 'path' }],
+        berryPiles: listBaselinePiles(puzzle),
+      },
+    };
+  },
+
+  getHint({ motif }, { fen, turns }) {
+    return {
+      lineIds: [`evenBetter.hint.${turns.length === 0 ? motif : 'capture'}`],
+      marks: { berryPiles: listCapturePiles(fen) },
+    };
+  },
+
+  getPraise(_puzzle, position, variantIndex) {
+    return getPrizeCue(position, pickLineVariant('evenBetter.praise', variantIndex));
+  },
+
+  getBanner({ fen, baselineMove }, position) {
+    return {
+      kind: 'comparison',
+      baselinePrize: calculatePrize(fen, baselineMove),
+      prize: calculateWonPrize(position),
+    };
+  },
+};

@@ -1,0 +1,58 @@
+import { findCheckedKing, getLegalDestinations } from '../../chess/rules';
+import { listSquaresBetween } from '../../chess/squares';
+import { parseUciMove } from '../../chess/uci';
+import { pickLineVariant, type SpeechLineId } from '../../curriculum/speechLines';
+import type { Square } from '../../types/chess';
+import type { MiniGame } from '../../types/miniGame';
+import type { RescuePuzzle } from '../../types/puzzle';
+import { getAttackMarks } from './sharedMarks';
+
+function getMoveQuestionLineId({ fen, motif }: RescuePuzzle): SpeechLineId {
+  if (findCheckedKing(fen)) {
+    return 'rescue.question.king';
+  }
+  return motif === 'escape' ? 'rescue.question.escape' : 'rescue.question.save';
+}
+
+function listUnsafeDestinations({
+  fen,
+  answerSquares: [from],
+  acceptedMoves,
+}: RescuePuzzle): Square[] {
+  return getLegalDestinations(fen, from).filter((to) => !acceptedMoves.includes(`${from}${to}`));
+}
+
+export const RESCUE_GAME: MiniGame<RescuePuzzle> = {
+  tileTone: 'blue',
+
+  getQuestion(puzzle, { foundSquares }) {
+    if (foundSquares.length === 0) {
+      // The mark of a checked king would give the answer away.
+      return { lineIds: ['rescue.question.tap'], marks: { checkSquare: null } };
+    }
+    return { lineIds: [getMoveQuestionLineId(puzzle)], marks: getAttackMarks(puzzle.attacks) };
+  },
+
+  getHint(puzzle, { foundSquares }) {
+    const highlightedSquares = puzzle.attacks.flatMap(({ from, to }) => [
+      from,
+      ...listSquaresBetween(from, to),
+    ]);
+    if (foundSquares.length === 0) {
+      const arrows = puzzle.attacks.map(({ from, to }) => ({ from, to, kind: 'path' as const }));
+      return { lineIds: ['rescue.hint.tap'], marks: { highlightedSquares, arrows } };
+    }
+    return {
+      lineIds: [`rescue.hint.${puzzle.motif}`],
+      marks: { highlightedSquares, crossedSquares: listUnsafeDestinations(puzzle) },
+    };
+  },
+
+  getPraise({ answerSquares: [endangeredSquare] }, { turns: [{ move }] }, variantIndex) {
+    const { from, to } = parseUciMove(move);
+    return {
+      lineIds: [pickLineVariant('rescue.praise', variantIndex)],
+      marks: { glowSquares: [from === endangeredSquare ? to : endangeredSquare] },
+    };
+  },
+};
