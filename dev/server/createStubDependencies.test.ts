@@ -29,9 +29,8 @@ test('illegalMove makes move 12 of White illegal', async () => {
 
 test('longLine writes 40 words', async () => {
   const { languageModel } = createStub('longLine');
-  const { signal } = new AbortController();
 
-  const text = await languageModel?.writeCoachLine({ facts: [], bigIdeaTitle: '' }, signal);
+  const text = await languageModel?.writeCoachLine({ facts: [], bigIdeaTitle: '' });
 
   expect(text?.split(' ')).toHaveLength(40);
 });

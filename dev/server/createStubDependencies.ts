@@ -36,14 +36,13 @@ export function createStubDependencies(
   return {
     settings,
     languageModel: {
-      writeCoachLine: (bestMove, signal) =>
+      writeCoachLine: (bestMove) =>
         applyFaults(
           faults.includes('longLine')
             ? FORTY_WORD_LINE
-            : standInLanguageModel.writeCoachLine(bestMove, signal),
+            : standInLanguageModel.writeCoachLine(bestMove),
         ),
-      rankMistakes: (mistakes, signal) =>
-        applyFaults(standInLanguageModel.rankMistakes(mistakes, signal)),
+      rankMistakes: (mistakes) => applyFaults(standInLanguageModel.rankMistakes(mistakes)),
     },
     synthesizeSpeech: () => applyFaults(readFileSync(CANNED_AUDIO_PATH)),
     scoresheetScanner: {

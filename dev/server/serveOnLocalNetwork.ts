@@ -4,11 +4,11 @@ import { parseServerSettings, type ServerSettings } from '../../server/src/setti
 import { startServer } from '../../server/src/startServer';
 
 /** Listens on every interface, for a phone, and allows any origin, for the browser preview. */
-export function serveOnLocalNetwork(
-  createDependencies: (settings: ServerSettings) => ServerDependencies,
+export async function serveOnLocalNetwork(
+  createDependencies: (settings: ServerSettings) => Promise<ServerDependencies>,
 ): Promise<void> {
   const settings = parseServerSettings({ ...process.env, HOST: process.env.HOST || '0.0.0.0' });
-  const server = createServer(createDependencies(settings));
+  const server = createServer(await createDependencies(settings));
   server.register(cors);
-  return startServer(server, settings);
+  await startServer(server, settings);
 }

@@ -2,7 +2,7 @@ import { createDependencies } from '../../server/src/createDependencies';
 import { serveOnLocalNetwork } from './serveOnLocalNetwork';
 import { standInLanguageModel } from './standInLanguageModel';
 
-void serveOnLocalNetwork((settings) => {
-  const dependencies = createDependencies(settings);
+void serveOnLocalNetwork(async (settings) => {
+  const dependencies = await createDependencies(settings);
   return { ...dependencies, languageModel: dependencies.languageModel ?? standInLanguageModel };
 });

@@ -3,4 +3,4 @@ import { serveOnLocalNetwork } from './serveOnLocalNetwork';
 
 const faults = parseStubFaults(process.env.STUB_FAULTS);
 
-void serveOnLocalNetwork((settings) => createStubDependencies(settings, faults));
+void serveOnLocalNetwork(async (settings) => createStubDependencies(settings, faults));

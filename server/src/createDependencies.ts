@@ -6,13 +6,13 @@ import { createGameFetcher } from './sites/createGameFetcher';
 import { synthesizeWithFestival } from './speech/festival';
 
 /** Creates the production adapters. */
-export function createDependencies(settings: ServerSettings): ServerDependencies {
+export async function createDependencies(settings: ServerSettings): Promise<ServerDependencies> {
   const { LLM_BASE_URL: baseUrl, LLM_MODEL: model } = settings;
   return {
     settings,
     languageModel: baseUrl && model ? createLanguageModel({ baseUrl, model, fetch }) : null,
     synthesizeSpeech: synthesizeWithFestival,
-    scoresheetScanner: createScoresheetScanner(),
+    scoresheetScanner: await createScoresheetScanner(),
     gameFetcher: createGameFetcher({ fetch }),
     logStream: process.stdout,
   };

@@ -3,6 +3,10 @@ import { createServer } from './createServer';
 import { parseServerSettings } from './settings';
 import { startServer } from './startServer';
 
-const settings = parseServerSettings(process.env);
+async function main(): Promise<void> {
+  const settings = parseServerSettings(process.env);
+  const server = createServer(await createDependencies(settings));
+  await startServer(server, settings);
+}
 
-void startServer(createServer(createDependencies(settings)), settings);
+void main();

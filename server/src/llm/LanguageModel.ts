@@ -5,9 +5,9 @@ export interface MoveSummary {
   bigIdeaTitle: string;
 }
 
-/** Both methods reject with a RequestError when the model gives no usable reply. */
+/** Both methods reject with a RequestError when the model gives no usable reply in time. */
 export interface LanguageModel {
-  writeCoachLine: (bestMove: MoveSummary, signal: AbortSignal) => Promise<string>;
+  writeCoachLine: (bestMove: MoveSummary) => Promise<string>;
   /** Returns distinct indexes into `mistakes`, most instructive first. */
-  rankMistakes: (mistakes: readonly MoveSummary[], signal: AbortSignal) => Promise<number[]>;
+  rankMistakes: (mistakes: readonly MoveSummary[]) => Promise<number[]>;
 }

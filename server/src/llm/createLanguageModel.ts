@@ -5,6 +5,7 @@ import type { LanguageModel } from './LanguageModel';
 import { buildCoachLinePrompt, buildRankingPrompt, type Prompt } from './prompts';
 
 const MAX_COMPLETION_TOKENS = 120;
+const COMPLETION_TIMEOUT_MS = 6000;
 
 interface LanguageModelOptions {
   /** The address of an OpenAI-compatible API, ending in `/v1`. */
@@ -41,15 +42,11 @@ export function createLanguageModel({
   model,
   fetch,
 }: LanguageModelOptions): LanguageModel {
-  async function requestReply<Reply>(
-    prompt: Prompt,
-    schema: z.ZodType<Reply>,
-    signal: AbortSignal,
-  ): Promise<Reply> {
+  async function requestReply<Reply>(prompt: Prompt, schema: z.ZodType<Reply>): Promise<Reply> {
     const response = await fetch(`${baseUrl}/chat/completions`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
-      signal,
+      signal: AbortSignal.timeout(COMPLETION_TIMEOUT_MS),
       body: JSON.stringify({
         model,
         messages: [
@@ -73,14 +70,14 @@ export function createLanguageModel({
   }
 
   return {
-    writeCoachLine: async (bestMove, signal) => {
+    writeCoachLine: async (bestMove) => {
       const prompt = buildCoachLinePrompt(bestMove);
-      return (await requestReply(prompt, coachLineResponseSchema, signal)).text;
+      return (await requestReply(prompt, coachLineResponseSchema)).text;
     },
-    rankMistakes: async (mistakes, signal) => {
+    rankMistakes: async (mistakes) => {
       const indexSchema = z.literal([...mistakes.keys()]);
       const schema = z.object({ ranking: z.array(indexSchema).min(1).max(mistakes.length) });
-      const { ranking } = await requestReply(buildRankingPrompt(mistakes), schema, signal);
+      const { ranking } = await requestReply(buildRankingPrompt(mistakes), schema);
       // llama-server does not enforce uniqueItems.
       return [...new Set(ranking)];
     },

@@ -5,8 +5,6 @@ import type { LanguageModel } from '../llm/LanguageModel';
 import { summarizeBestMove, summarizeMistake } from '../llm/summarizeMove';
 import { RequestError } from '../RequestError';
 
-const LANGUAGE_MODEL_TIMEOUT_MS = 6000;
-
 export const coachingRoutes: FastifyPluginAsyncZod<{
   languageModel: LanguageModel | null;
 }> = async (server, { languageModel }) => {
@@ -19,25 +17,19 @@ export const coachingRoutes: FastifyPluginAsyncZod<{
 
   server.post(
     '/v1/coach-line',
-    {
-      schema: { body: teachingMoveSchema, response: { 200: coachLineResponseSchema } },
-      handlerTimeout: LANGUAGE_MODEL_TIMEOUT_MS,
-    },
-    async ({ body, signal }) => {
+    { schema: { body: teachingMoveSchema, response: { 200: coachLineResponseSchema } } },
+    async ({ body }) => {
       const bestMove = summarizeBestMove(body);
-      return { text: await getLanguageModel().writeCoachLine(bestMove, signal) };
+      return { text: await getLanguageModel().writeCoachLine(bestMove) };
     },
   );
 
   server.post(
     '/v1/rank-stops',
-    {
-      schema: { body: rankStopsRequestSchema, response: { 200: rankStopsResponseSchema } },
-      handlerTimeout: LANGUAGE_MODEL_TIMEOUT_MS,
-    },
-    async ({ body, signal }) => {
+    { schema: { body: rankStopsRequestSchema, response: { 200: rankStopsResponseSchema } } },
+    async ({ body }) => {
       const mistakes = body.stops.map(summarizeMistake);
-      return { ranking: await getLanguageModel().rankMistakes(mistakes, signal) };
+      return { ranking: await getLanguageModel().rankMistakes(mistakes) };
     },
   );
 };

@@ -1,7 +1,5 @@
 import { limitSynthesis } from './limitSynthesis';
 
-const { signal } = new AbortController();
-
 function createStalledSynthesizer() {
   return jest.fn(() => new Promise<Buffer>(() => undefined));
 }
@@ -11,7 +9,7 @@ test('runs at most `concurrency` syntheses at once', () => {
   const synthesizeSpeech = limitSynthesis(synthesizer, 2);
 
   for (const text of ['One', 'Two', 'Three']) {
-    void synthesizeSpeech(text, signal);
+    void synthesizeSpeech(text);
   }
 
   expect(synthesizer).toHaveBeenCalledTimes(2);
@@ -19,10 +17,20 @@ test('runs at most `concurrency` syntheses at once', () => {
 
 test('rejects as busy when the queue is full', async () => {
   const synthesizeSpeech = limitSynthesis(createStalledSynthesizer(), 1);
-  void synthesizeSpeech('Running', signal);
-  void synthesizeSpeech('Queued', signal);
+  void synthesizeSpeech('Running');
+  void synthesizeSpeech('Queued');
 
-  const resultPromise = synthesizeSpeech('Refused', signal);
+  const resultPromise = synthesizeSpeech('Refused');
+
+  await expect(resultPromise).rejects.toMatchObject({ code: 'busy' });
+});
+
+test('rejects as busy when a synthesis times out', async () => {
+  const timeoutController = new AbortController();
+  jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeoutController.signal);
+  const resultPromise = limitSynthesis(createStalledSynthesizer(), 1)('Stalled');
+
+  timeoutController.abort();
 
   await expect(resultPromise).rejects.toMatchObject({ code: 'busy' });
 });

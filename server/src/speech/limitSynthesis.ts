@@ -1,8 +1,11 @@
 import PQueue from 'p-queue';
 import { RequestError } from '../RequestError';
 
+/** Includes the time in the queue. */
+const SYNTHESIS_TIMEOUT_MS = 7000;
+
 /** Returns mp3. */
-export type SpeechSynthesizer = (text: string, signal: AbortSignal) => Promise<Buffer>;
+export type SpeechSynthesizer = (text: string, signal?: AbortSignal) => Promise<Buffer>;
 
 /** Runs `concurrency` syntheses at once, queues as many again, and rejects the rest as `busy`. */
 export function limitSynthesis(
@@ -10,10 +13,17 @@ export function limitSynthesis(
   concurrency: number,
 ): SpeechSynthesizer {
   const queue = new PQueue({ concurrency });
-  return async (text, signal) => {
+  return async (text) => {
     if (queue.size >= concurrency) {
       throw new RequestError('busy', `The synthesis queue is full at ${queue.size} requests`);
     }
-    return queue.add(() => synthesizeSpeech(text, signal), { signal });
+    const signal = AbortSignal.timeout(SYNTHESIS_TIMEOUT_MS);
+    try {
+      return await queue.add(() => synthesizeSpeech(text, signal), { signal });
+    } catch (error) {
+      throw signal.aborted
+        ? new RequestError('busy', `Synthesis exceeded ${SYNTHESIS_TIMEOUT_MS} ms`)
+        : error;
+    }
   };
 }
