@@ -4,9 +4,9 @@ import { INITIAL_BIG_IDEA_PROGRESS, recordBigIdeaPractice } from '../progress/bi
 import { calculateNextLevel, LEVEL_STREAK_LENGTH } from '../progress/level';
 import { BIG_IDEA_IDS } from '../types/curriculum';
 import { GAME_RESULTS } from '../types/game';
-import { SPECIAL_RULES, type SpecialRule } from '../types/liveGame';
+import { SPECIAL_RULES } from '../types/liveGame';
 import { AVATAR_COLORS, MAX_LEVEL, MIN_LEVEL, type ChildProfile } from '../types/profile';
-import { gameRecorded, profileDeleted } from './sharedActions';
+import { gameRecorded, liveGameUpdated, profileDeleted } from './sharedActions';
 
 const profileEntrySchema = z.object({
   profile: z.object({
@@ -82,10 +82,6 @@ export const profilesSlice = createSlice({
     profileActivated(state, { payload: profileId }: PayloadAction<string>) {
       state.activeProfileId = profileId;
     },
-    ruleExplained(state, { payload }: PayloadAction<{ profileId: string; rule: SpecialRule }>) {
-      const entry = getEntry(state, payload.profileId);
-      entry.explainedRules = [...new Set([...entry.explainedRules, payload.rule])];
-    },
   },
   extraReducers: (builder) => {
     builder
@@ -94,6 +90,9 @@ export const profilesSlice = createSlice({
         if (state.activeProfileId === profileId) {
           state.activeProfileId = state.entries.at(0)?.profile.id ?? null;
         }
+      })
+      .addCase(liveGameUpdated, (state, { payload: game }) => {
+        getEntry(state, game.profileId).explainedRules = game.explainedRules;
       })
       .addCase(gameRecorded, (state, { payload: { record, isFullGame } }) => {
         const entry = getEntry(state, record.game.profileId);
@@ -126,7 +125,6 @@ export const profilesSlice = createSlice({
   },
 });
 
-export const { profileCreated, profileChanged, profileActivated, ruleExplained } =
-  profilesSlice.actions;
+export const { profileCreated, profileChanged, profileActivated } = profilesSlice.actions;
 export const { selectProfiles, selectActiveProfile, selectExplainedRules } =
   profilesSlice.selectors;

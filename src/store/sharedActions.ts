@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import type { GameRecord } from '../types/game';
+import type { LiveGame } from '../types/liveGame';
 
 /** Every slice that holds data per profile removes that profile's entry. */
 export const profileDeleted = createAction<string>('profileDeleted');
@@ -12,3 +13,5 @@ export const gameRecorded = createAction<{
   /** True for a game from the standard start position. */
   isFullGame: boolean;
 }>('gameRecorded');
+
+export const liveGameUpdated = createAction<LiveGame>('liveGameUpdated');

@@ -1,6 +1,6 @@
 import type { PieceSymbol, UciMove } from './chess';
 import type { BigIdeaId, WinCondition } from './curriculum';
-import type { GameResult, Stop } from './game';
+import type { Stop } from './game';
 
 /** Rules that the coach explains the first time that a child meets them. */
 export const SPECIAL_RULES = ['castling', 'enPassant', 'stalemate'] as const;
@@ -9,25 +9,23 @@ export type SpecialRule = (typeof SPECIAL_RULES)[number];
 export const GOOD_THINKING_KINDS = ['savedPiece', 'freeCapture', 'castled'] as const;
 export type GoodThinking = (typeof GOOD_THINKING_KINDS)[number];
 
-export const GAME_ENDINGS = [
-  'checkmate',
-  'stalemate',
-  'insufficientMaterial',
-  'moveCap',
-  'resignation',
-  'promotion',
-  'material',
-  'noMoves',
-  'abandoned',
-] as const;
-
 export const WRONG_TAP_KINDS = ['attacker', 'wrongColor', 'other'] as const;
 export type WrongTap = (typeof WRONG_TAP_KINDS)[number];
 
-export interface GameOutcome {
-  result: GameResult;
-  ending: (typeof GAME_ENDINGS)[number];
-}
+export const DECISIVE_ENDINGS = ['checkmate', 'promotion', 'material'] as const;
+export const DRAWN_ENDINGS = [
+  'stalemate',
+  'insufficientMaterial',
+  'moveCap',
+  'material',
+  'noMoves',
+] as const;
+
+export type GameOutcome =
+  | { result: 'win' | 'loss'; ending: (typeof DECISIVE_ENDINGS)[number] }
+  | { result: 'draw'; ending: (typeof DRAWN_ENDINGS)[number] }
+  /** A resigned game is a loss; a game replaced by a new one is unfinished. */
+  | { result: 'loss' | 'unfinished'; ending: 'resignation' };
 
 export interface PlayedMove {
   uci: UciMove;
@@ -35,7 +33,7 @@ export interface PlayedMove {
   captured: PieceSymbol | null;
   /** Set when the move showed the child a special rule for the first time. */
   introducedRule?: SpecialRule;
-  /** Set on a child's move that showed good thinking without a stop. */
+  /** Set on a child's move that was praised for unaided good thinking. */
   goodThinking?: GoodThinking;
 }
 
@@ -46,7 +44,7 @@ export type LiveGameTurn =
   | { phase: 'awaitingThreatTap'; lastWrongTap: WrongTap | null; wrongTapCount: number }
   | { phase: 'showingThreat' }
   | { phase: 'awaitingOpponent' }
-  | ({ phase: 'finished' } & GameOutcome);
+  | { phase: 'finished'; outcome: GameOutcome };
 
 /** A game in progress. The child plays White. */
 export interface LiveGame {
@@ -58,11 +56,13 @@ export interface LiveGame {
   winCondition: WinCondition;
   engineLevel: number;
   bigIdeaId: BigIdeaId;
-  /** The special rules that had been explained to the child before this game. */
+  /** The special rules that the child has heard, in this game or an earlier one. */
   explainedRules: SpecialRule[];
   /** The position after `moves`. */
   fen: string;
   moves: PlayedMove[];
   stops: Stop[];
   turn: LiveGameTurn;
+  /** ISO 8601 timestamp of the last change. It becomes `Game.playedAt`. */
+  updatedAt: string;
 }

@@ -2,6 +2,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { SpeechLineId } from '../curriculum/speechLines';
 import type { StarCount } from './adventure';
 import type { PuzzleType } from './curriculum';
+import type { GameResult } from './game';
 
 type ActivityRouteParams = {
   Lesson: { nodeId: string };
@@ -23,7 +24,13 @@ type ChildRouteParams = ActivityRouteParams & {
   ProfilePicker: undefined;
   /** Offers to continue the live game or to start a new one, for `nodeId` when it is set. */
   Play: { nodeId: string | null };
-  GameOver: { gameId: string; praiseLineId: SpeechLineId };
+  GameOver: {
+    gameId: string;
+    result: GameResult;
+    engineLevel: number;
+    praiseLineId: SpeechLineId;
+    badgeCount: number;
+  };
   /** `stopId` names a stop that the replay must include. */
   Replay: { gameId: string; stopId?: string };
   AdventurePath: undefined;
@@ -32,7 +39,7 @@ type ChildRouteParams = ActivityRouteParams & {
   Result: {
     stars: StarCount;
     praiseLineId: SpeechLineId;
-    retryRoute: ActivityRoute;
+    retryRoute?: ActivityRoute;
     gameId?: string;
   };
   Closet: undefined;
