@@ -10,7 +10,8 @@ import {
   validateNickname,
 } from '../../progress/nickname';
 import type { ProfileDraft } from '../../progress/profileDraft';
-import { MIN_LEVEL, type ChildProfile } from '../../types/profile';
+import { selectOutfit } from '../../store/adventureSlice';
+import { useAppSelector } from '../../store/hooks';
 import { AVATAR_BACKDROP_TONES } from '../../ui/avatarPalettes';
 import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
@@ -27,29 +28,34 @@ import { LevelStepper } from './LevelStepper';
 interface ProfileFormProps {
   title: string;
   /** The profile to edit; absent for a new one. */
-  profile?: ChildProfile;
+  profileId?: string;
+  draft: ProfileDraft;
+  onChange: (draft: ProfileDraft) => void;
   /** Receives a valid draft with a normalised nickname. */
   onSave: (draft: ProfileDraft) => void;
   onBack?: () => void;
 }
 
-export function ProfileForm({ title, profile, onSave, onBack }: ProfileFormProps): ReactElement {
+export function ProfileForm({
+  title,
+  profileId,
+  draft,
+  onChange,
+  onSave,
+  onBack,
+}: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const nicknameInput = useRef<TextInput>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [draft, setDraft] = useState<ProfileDraft>({
-    nickname: profile?.nickname ?? '',
-    avatarColor: profile?.avatarColor ?? 'orange',
-    levelMode: profile?.levelMode ?? 'auto',
-    level: profile?.level ?? MIN_LEVEL,
-    experience: 'beginner',
-  });
+  const outfit = useAppSelector((state) =>
+    profileId ? selectOutfit(state, profileId) : undefined,
+  );
   const nicknameError = validateNickname(draft.nickname);
   const visibleError = isSubmitted || nicknameError === 'tooLong' ? nicknameError : null;
 
   function updateDraft(changes: Partial<ProfileDraft>): void {
-    setDraft({ ...draft, ...changes });
+    onChange({ ...draft, ...changes });
   }
 
   function submitDraft(): void {
@@ -76,7 +82,12 @@ export function ProfileForm({ title, profile, onSave, onBack }: ProfileFormProps
                 { backgroundColor: colors[TONES[AVATAR_BACKDROP_TONES[draft.avatarColor]].face] },
               ]}
             />
-            <CoachCharacter avatarColor={draft.avatarColor} pose='talking' maxHeight={height} />
+            <CoachCharacter
+              avatarColor={draft.avatarColor}
+              outfit={{ hat: outfit?.hat, cape: outfit?.cape }}
+              pose='talking'
+              maxHeight={height}
+            />
           </>
         )}
       </MeasuredView>
@@ -118,7 +129,7 @@ export function ProfileForm({ title, profile, onSave, onBack }: ProfileFormProps
         {draft.levelMode === 'manual' && (
           <LevelStepper level={draft.level} onChange={(level) => updateDraft({ level })} />
         )}
-        {draft.levelMode === 'auto' && !profile && (
+        {draft.levelMode === 'auto' && !profileId && (
           <ExperiencePicker
             value={draft.experience}
             onChange={(experience) => updateDraft({ experience })}

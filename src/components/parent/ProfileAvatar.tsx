@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { AvatarColor } from '../../types/profile';
+import { AVATAR_BACKDROP_TONES } from '../../ui/avatarPalettes';
+import { TONES, useColors } from '../../ui/theme';
+import { RADIUS } from '../../ui/tokens';
+import { CoachCharacter } from '../coach/CoachCharacter';
+
+interface ProfileAvatarProps {
+  avatarColor: AvatarColor;
+  size?: number;
+}
+
+// As fractions of the diameter; together they centre the head.
+const COACH_HEIGHT_RATIO = 1.8;
+const COACH_TOP_RATIO = -0.24;
+
+/** The coach's head in a circle. */
+export function ProfileAvatar({ avatarColor, size = 56 }: ProfileAvatarProps): ReactElement {
+  const backgroundColor = useColors()[TONES[AVATAR_BACKDROP_TONES[avatarColor]].face];
+  return (
+    <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+      <View style={{ top: size * COACH_TOP_RATIO }}>
+        <CoachCharacter avatarColor={avatarColor} maxHeight={size * COACH_HEIGHT_RATIO} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
+});
