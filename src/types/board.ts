@@ -29,6 +29,8 @@ export interface BoardMarks {
   ringSquares?: readonly Square[];
   /** Pieces drawn larger, with their worried face. */
   threatenedSquares?: readonly Square[];
+  /** Pieces drawn with closed eyes until they are selected. */
+  sleepingSquares?: readonly Square[];
   crossedSquares?: readonly Square[];
   starSquares?: readonly Square[];
   berryPiles?: readonly { square: Square; count: number }[];

@@ -9,6 +9,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { PIECE_ART } from '../../assets/art/pieceArt';
+import { SLEEPING_PIECE_ART } from '../../assets/art/sleepingPieceArt';
 import { THREATENED_PIECE_ART } from '../../assets/art/threatenedPieceArt';
 import { DURATION_MS } from '../../ui/tokens';
 import { getSquareOrigin, type BoardGeometry, type Point } from './boardGeometry';
@@ -17,6 +18,7 @@ import type { TrackedPiece } from './trackPieces';
 interface BoardPieceProps extends Omit<TrackedPiece, 'id'> {
   geometry: BoardGeometry;
   isThreatened: boolean;
+  isSleeping: boolean;
   isFaded: boolean;
   slideDurationMs: number;
   /** The finger's position while this piece is dragged, otherwise null. */
@@ -34,6 +36,7 @@ export const BoardPiece = memo(function BoardPiece({
   isCaptured,
   geometry,
   isThreatened,
+  isSleeping,
   isFaded,
   slideDurationMs,
   dragPoint,
@@ -82,21 +85,31 @@ export const BoardPiece = memo(function BoardPiece({
 
   return (
     <Animated.View style={[styles.piece, animatedStyle]}>
-      <PieceImage color={color} type={type} isThreatened={isThreatened} size={squareSize} />
+      <PieceImage
+        color={color}
+        type={type}
+        isThreatened={isThreatened}
+        isSleeping={isSleeping}
+        size={squareSize}
+      />
     </Animated.View>
   );
 });
 
-type PieceImageProps = Pick<BoardPieceProps, 'color' | 'type' | 'isThreatened'> & { size: number };
+type PieceImageProps = Pick<BoardPieceProps, 'color' | 'type' | 'isThreatened' | 'isSleeping'> & {
+  size: number;
+};
 
 /** Memoised apart from `BoardPiece`, so that sliding a piece does not render its paths again. */
 const PieceImage = memo(function PieceImage({
   color,
   type,
   isThreatened,
+  isSleeping,
   size,
 }: PieceImageProps): ReactElement {
-  const Art = (isThreatened ? THREATENED_PIECE_ART : PIECE_ART)[color][type];
+  const restingArt = isSleeping ? SLEEPING_PIECE_ART : PIECE_ART;
+  const Art = (isThreatened ? THREATENED_PIECE_ART : restingArt)[color][type];
   return <Art width={size} height={size} />;
 });
 

@@ -94,6 +94,10 @@ export function Chessboard({
                   piece.square === marks.checkSquare ||
                   (marks.threatenedSquares?.includes(piece.square) ?? false)
                 }
+                isSleeping={
+                  piece.square !== selectedSquare &&
+                  (marks.sleepingSquares?.includes(piece.square) ?? false)
+                }
                 isFaded={marks.spotlightSquares?.includes(piece.square) === false}
                 slideDurationMs={slideDurationMs}
                 dragPoint={piece.square === draggedSquare && !piece.isCaptured ? dragPoint : null}

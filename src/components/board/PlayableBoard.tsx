@@ -21,6 +21,7 @@ export function PlayableBoard({
   defaultSquare,
   onMove,
   onIllegalMove,
+  onSelect,
   onTargetTap,
   onSquareTap,
   onSpeak,
@@ -34,6 +35,7 @@ export function PlayableBoard({
     defaultSquare,
     onMove,
     onIllegalMove,
+    onSelect,
     onTargetTap,
     onSpeak,
   });

@@ -19,6 +19,8 @@ export interface MoveInputProps {
   onMove?: (move: UciMove) => void;
   /** Receives the reason for an illegal move, instead of `onSpeak`. */
   onIllegalMove?: (reasonLineId: SpeechLineId) => void;
+  /** Receives every press on a piece of the side to move. */
+  onSelect?: (square: Square) => void;
   /** Receives a press on an empty square or an opposing piece while no piece is selected. */
   onTargetTap?: (square: Square) => void;
   /** Speaks the reason for an illegal move, and the promotion question. */
@@ -59,6 +61,7 @@ export function useMoveInput({
   defaultSquare,
   onMove,
   onIllegalMove,
+  onSelect,
   onTargetTap,
   onSpeak,
 }: MoveInputOptions): MoveInput {
@@ -79,6 +82,7 @@ export function useMoveInput({
     const selection = selectPiece(fen, square);
     if (selection) {
       setState(selection);
+      onSelect?.(square);
     } else if (state.phase === 'pieceSelected') {
       const move = { from: state.from, to: square };
       if (state.destinations.includes(square)) {
