@@ -1,7 +1,7 @@
 import type { ReplayState } from './replayState';
 
-export const SEEK_STEP_MS = 280;
-export const REVEAL_ANIMATION_MS = 800;
+const SEEK_STEP_MS = 280;
+const REVEAL_ANIMATION_MS = 800;
 const PAUSE_AFTER_SPEECH_MS = 300;
 /** Time to look at the board after the coach has described it. */
 const VIEWING_PAUSE_MS = 1200;

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     flex: 1,
     width: '100%',
     maxWidth: SIZE.maxContentWidth,
-    maxHeight: 600,
+    maxHeight: 700,
     alignSelf: 'center',
     gap: SPACING.lg,
     padding: SPACING.xl,

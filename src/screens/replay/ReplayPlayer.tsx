@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { isPassingGrade } from '../../coaching/replay/gradeTry';
 import { getReplayMarks } from '../../coaching/replay/replayMarks';
 import { findCurrentStop, type ReplayState } from '../../coaching/replay/replayState';
@@ -43,6 +43,7 @@ export function ReplayPlayer({
 }: ReplayPlayerProps): ReactElement {
   const { state, dispatch, narration, postponeReveal } = useReplay(initialState);
   const stop = state.phase === 'seeking' ? undefined : findCurrentStop(state);
+  const marks = useMemo(() => getReplayMarks(state), [state]);
   const isAwaitingTry = state.phase === 'awaitingTry';
 
   return (
@@ -73,7 +74,7 @@ export function ReplayPlayer({
           fen={state.position.fen}
           size={size}
           orientation={state.record.game.childColor}
-          marks={getReplayMarks(state)}
+          marks={marks}
           slideDurationMs={
             SLOW_PHASES.includes(state.phase) ? DURATION_MS.slowSlide : DURATION_MS.slide
           }

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useServices } from '../../context/ServicesContext';
 import type { ScreenProps } from '../../types/navigation';
 import { ReplayPlayer } from './ReplayPlayer';
 import { ReplayLoadFailure, ReplayIntro } from './ReplayIntro';
@@ -8,10 +9,12 @@ export function ReplayScreen({
   navigation,
   route: { params },
 }: ScreenProps<'Replay'>): ReactElement {
+  const { keepScreenAwake } = useServices();
   const preparation = useReplayPreparation(params.gameId, params.stopId);
   const [hasIntroEnded, setHasIntroEnded] = useState(false);
   const leaveReplay = (): void => navigation.goBack();
   const restartReplay = (): void => navigation.replace('Replay', params);
+  useEffect(() => keepScreenAwake(), [keepScreenAwake]);
 
   if (preparation.status === 'failed') {
     return <ReplayLoadFailure onBack={leaveReplay} onRetry={restartReplay} />;

@@ -13,6 +13,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useIdleTimeout } from '../../hooks/useIdleTimeout';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useNarration, type Narration } from '../../hooks/useNarration';
+import { useScreenTask } from '../../hooks/useScreenTask';
 import { useScreenTimeout } from '../../hooks/useScreenTimeout';
 import type { Stop } from '../../types/game';
 import { fetchExplanation } from './languageModelRequests';
@@ -51,19 +52,11 @@ function useTryGrading(state: ReplayState, dispatch: Dispatch<ReplayEvent>): voi
   const playFeedback = useFeedback();
   const stop = findCurrentStop(state);
   const move = state.phase === 'gradingTry' ? state.move : null;
-  useEffect(() => {
-    let isCurrent = true;
-    if (stop && move) {
-      void gradeTry(engine, stop, move).then((grade) => {
-        if (isCurrent) {
-          dispatch({ type: 'tryGraded', grade });
-        }
-      });
+  useScreenTask(move, async (triedMove, signal) => {
+    if (stop) {
+      dispatch({ type: 'tryGraded', grade: await gradeTry(engine, stop, triedMove, signal) });
     }
-    return () => {
-      isCurrent = false;
-    };
-  }, [dispatch, engine, move, stop]);
+  });
 
   const isPraising = state.phase === 'showingTry' && isPassingGrade(state.grade);
   useEffect(() => {
