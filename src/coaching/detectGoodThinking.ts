@@ -10,10 +10,9 @@ import type { Position } from '../engine/Position';
 import { parseFen } from '../engine/positionFen';
 import { evaluateExchange, getMaterialGain } from '../engine/staticExchange';
 import type { UciMove } from '../types/chess';
+import type { GoodThinking } from '../types/liveGame';
 import { isCapture, listWinningCaptures } from './risk/captures';
 import { inspectAfterMoves } from './risk/variations';
-
-export type GoodThinking = 'savedPiece' | 'freeCapture' | 'castled';
 
 function leavesPieceEndangered(position: Position, move: EncodedMove): boolean {
   const captures = inspectAfterMoves(position, [move], listWinningCaptures);

@@ -5,7 +5,7 @@ const FIRST_QUIESCENCE_LEVEL = 3;
 
 /** Indexed by `level - 1`. The top level keeps just enough noise to vary its openings. */
 const NOISE_BY_LEVEL_CP = [900, 450, 330, 250, 190, 130, 80, 45, 20, 6];
-const MAX_NODES_BY_LEVEL = [1000, 2000, 3000, 5000, 8000, 12_000, 20_000, 35_000, 60_000, 100_000];
+const MAX_NODES_BY_LEVEL = [500, 1000, 1500, 2500, 4000, 6000, 9000, 15_000, 25_000, 60_000];
 
 interface LevelSettings {
   maxDepth: number;

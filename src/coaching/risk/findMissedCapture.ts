@@ -3,24 +3,27 @@ import { evaluateExchange } from '../../engine/staticExchange';
 import { listVictimSquares, listWinningCaptures } from './captures';
 import type { MoveAnalysis, VisibleCause } from './MoveAnalysis';
 import { SIGNIFICANT_MATERIAL_CP } from './thresholds';
+import { evaluateVariation, measureAvoidableLoss } from './variations';
 
-/** Finds a piece that the best move wins, and that is worth clearly more than the child's move won. */
-export function findMissedCapture({
-  positionBefore,
-  move,
-  bestVariation: [bestMove],
-}: MoveAnalysis): VisibleCause | null {
+/** Finds a piece that was there to be won, and is worth clearly more than the child's move won. */
+export function findMissedCapture(analysis: MoveAnalysis): VisibleCause | null {
+  const { positionBefore, move, bestVariation } = analysis;
   const missedCaptures = listWinningCaptures(positionBefore).filter(
     (capture) => getCapturedSquare(capture.move) !== getDestination(move),
   );
-  const bestCapture = missedCaptures.find((capture) => capture.move === bestMove);
   const moveGainCp = Math.max(0, evaluateExchange(positionBefore, move));
-  if (!bestCapture || bestCapture.gainCp - moveGainCp < SIGNIFICANT_MATERIAL_CP) {
+  const largerCaptures = missedCaptures.filter(
+    ({ gainCp }) => gainCp - moveGainCp >= SIGNIFICANT_MATERIAL_CP,
+  );
+  // The best play takes the piece at once, or wins as much after a check or a trade.
+  const isConfirmed =
+    largerCaptures.some((capture) => capture.move === bestVariation[0]) ||
+    (largerCaptures.length > 0 &&
+      evaluateVariation(positionBefore, bestVariation) >= SIGNIFICANT_MATERIAL_CP &&
+      measureAvoidableLoss(analysis) >= SIGNIFICANT_MATERIAL_CP);
+  if (!isConfirmed) {
     return null;
   }
-  return {
-    kind: 'missedCapture',
-    answerSquares: listVictimSquares([bestMove, ...missedCaptures.map((capture) => capture.move)]),
-    attacks: [],
-  };
+  const answerSquares = listVictimSquares(missedCaptures.map((capture) => capture.move));
+  return { kind: 'missedCapture', answerSquares, attacks: [] };
 }

@@ -60,3 +60,11 @@ export function measureMaterialLoss({
     ? Infinity
     : evaluateVariation(positionAfter, replyVariation) - getMaterialGain(move);
 }
+
+/** Returns how much more material the child would have ended up with after the best move. */
+export function measureAvoidableLoss(analysis: MoveAnalysis): number {
+  return (
+    evaluateVariation(analysis.positionBefore, analysis.bestVariation) +
+    measureMaterialLoss(analysis)
+  );
+}
