@@ -47,8 +47,9 @@ test('captures the scan of a library photo', async ({ page }) => {
   await captureScreen(page, 'scan-camera-denied');
 
   await pickPhoto(page, await drawScoresheet(createCannedScan([], false).moves));
+  const upload = await heldRequest;
   await captureScreen(page, 'scan-reading');
-  await (await heldRequest).abort();
+  await upload.abort();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'scan-offline');
 

@@ -3,7 +3,7 @@ import { TAG_PATTERN } from './tags';
 const COMMENT_PATTERN = /\{[^{}]*\}|^[;%].*| ;.*/;
 /** Captures the number of White's first move, which stays on ranks 1-4, or of a second move. */
 const OPENING_MOVE_PATTERN =
-  /\b(1(?!\D{1,5}[5-8])|2)(?: ?[.)])?\s*[KQRBNPkqrbnp]?[a-h]?x?[A-Ha-h][1-8]/;
+  /\b(1(?!\D{1,5}[5-8])|2)(?: ?[.)])?[\s\uFFFD]*[KQRBNPkqrbnp]?[a-h]?x?[A-Ha-h][1-8]/;
 const BOUNDARY_PATTERN = new RegExp(
   [TAG_PATTERN, OPENING_MOVE_PATTERN, COMMENT_PATTERN, /[()]/]
     .map(({ source }) => source)

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ProfileCoach } from '../../components/coach/ProfileCoach';
+import { SceneryCard } from '../../components/layout/SceneryCard';
 import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
 import { Glyph } from '../../ui/components/Glyph';
@@ -13,7 +14,7 @@ import { SIZE, SPACING } from '../../ui/tokens';
 import { ImportErrorNotice } from './ImportErrorNotice';
 import type { GameImport } from './useImportGame';
 
-const COACH_SIZE = 160;
+const MAX_COACH_WIDTH = 132;
 
 export function ImportForm({
   state,
@@ -40,14 +41,18 @@ export function ImportForm({
           autoCapitalize='none'
           autoCorrect={false}
           style={styles.input}
-          leading={<Glyph name='link' color='textSecondary' />}
+          leading={
+            <View style={styles.fieldIcon}>
+              <Glyph name='link' color='textSecondary' />
+            </View>
+          }
           trailing={
             fieldText !== '' && (
               <Pressable
                 role='button'
                 aria-label={t('importGame.clear')}
                 onPress={() => changeFieldText('')}
-                style={({ pressed }) => [styles.clearButton, pressed && styles.pressed]}
+                style={({ pressed }) => [styles.fieldIcon, pressed && styles.pressed]}
               >
                 <Glyph name='close' size={20} />
               </Pressable>
@@ -78,27 +83,34 @@ export function ImportForm({
           onPress={importPickedFile}
         />
       </ListCard>
-      <View style={styles.hint}>
-        <ProfileCoach maxHeight={COACH_SIZE} maxWidth={COACH_SIZE} />
-        <Text variant='caption' color='textSecondary' style={styles.hintText}>
-          {t('importGame.shareHint')}
-        </Text>
-      </View>
+      <SceneryCard>
+        {(height) => (
+          <View style={styles.hint}>
+            <ProfileCoach maxHeight={height} maxWidth={MAX_COACH_WIDTH} />
+            <Card style={styles.hintCard}>
+              <Text variant='caption' maxFontSizeMultiplier={1.2}>
+                {t('importGame.shareHint')}
+              </Text>
+            </Card>
+          </View>
+        )}
+      </SceneryCard>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   // Four lines at most, so the field and its button fit above the keyboard of a small phone.
-  input: { maxHeight: 108, textAlignVertical: 'center' },
-  clearButton: {
+  input: { minHeight: 88, maxHeight: 108, textAlignVertical: 'top' },
+  fieldIcon: {
     width: SIZE.adultTarget,
     height: SIZE.adultTarget,
-    marginHorizontal: -SPACING.sm,
+    alignSelf: 'flex-start',
+    marginHorizontal: -SPACING.md,
     alignItems: 'center',
     justifyContent: 'center',
   },
   pressed: { opacity: 0.5 },
-  hint: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  hintText: { flex: 1 },
+  hint: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+  hintCard: { flex: 1 },
 });

@@ -34,7 +34,7 @@ interface MoveEditorProps {
 }
 
 const FRAME_WIDTH = 4;
-const MAX_BOARD_HEIGHT_FRACTION = 0.48;
+const MAX_BOARD_HEIGHT_FRACTION = 0.42;
 
 /** Takes one move from the board, the suggestions or the keyboard. */
 export function MoveEditor({

@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { formatMoveName } from '../../../i18n/formatMoveName';
 import { listMoveStatuses, type ScanReview } from '../../../scoresheet/scanReview';
 import { Card } from '../../../ui/components/Card';
@@ -27,15 +27,26 @@ export function MoveTable({
 }: MoveTableProps): ReactElement {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const viewportHeight = useRef(0);
   const statuses = listMoveStatuses(review);
   const rowCount = Math.ceil((statuses.length + (onAppend ? 1 : 0)) / 2);
   const selectedRowIndex = Math.floor(selectedIndex / 2);
 
+  const centerRow = useCallback((rowIndex: number, animated: boolean) => {
+    const y = (rowIndex + 0.5) * ROW_HEIGHT - viewportHeight.current / 2;
+    scrollView.current?.scrollTo({ y: Math.max(y, 0), animated });
+  }, []);
+
   useEffect(() => {
-    const rowCenter = (selectedRowIndex + 0.5) * ROW_HEIGHT;
-    scrollView.current?.scrollTo({ y: Math.max(rowCenter - viewportHeight / 2, 0) });
-  }, [selectedRowIndex, viewportHeight]);
+    if (viewportHeight.current > 0) {
+      centerRow(selectedRowIndex, true);
+    }
+  }, [centerRow, selectedRowIndex]);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    viewportHeight.current = nativeEvent.layout.height;
+    centerRow(selectedRowIndex, false);
+  }
 
   function renderCell(index: number): ReactNode {
     const move = review.moves[index];
@@ -80,10 +91,7 @@ export function MoveTable({
           {t('importGame.sides.b')}
         </Text>
       </View>
-      <ScrollView
-        ref={scrollView}
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-      >
+      <ScrollView ref={scrollView} onLayout={handleLayout}>
         {Array.from({ length: rowCount }, (_, rowIndex) => (
           <View key={rowIndex} style={[styles.row, styles.moveRow]}>
             <Text

@@ -9,7 +9,6 @@ import { convertToValidatedGame } from '../../../scoresheet/scanReview';
 import type { SaveOutcome } from '../../../store/saveExternalGame';
 import { ConfirmDialog } from '../../../ui/components/ConfirmDialog';
 import { IconButton } from '../../../ui/components/IconButton';
-import { Notice } from '../../../ui/components/Notice';
 import { SIZE, SPACING } from '../../../ui/tokens';
 import type { PreparedPhoto } from '../useScanScoresheet';
 import { HandwrittenCell } from './HandwrittenCell';
@@ -88,9 +87,6 @@ export function ReviewView({ photo, response, onSaved, onDiscard }: ReviewViewPr
           {...session}
           onChangeMove={() => setEditTarget({ kind: 'replace', index: selectedIndex })}
         />
-        {decodingStatus === 'failed' && (
-          <Notice glyph='offline' tone='yellow' title={t('scan.review.decodingFailed')} />
-        )}
       </ScrollView>
       <MoveTable
         review={review}

@@ -91,6 +91,9 @@ export function SelectedMoveCard({
           <Text variant='caption' color='textSecondary'>
             {getDescription()}
           </Text>
+          {decodingStatus === 'failed' && status !== 'illegal' && (
+            <Text variant='caption'>{t('scan.review.decodingFailed')}</Text>
+          )}
         </View>
       </View>
       {decodingStatus === 'pending' ? (
