@@ -11,9 +11,9 @@ interface ProfileAvatarProps {
   size?: number;
 }
 
-// As fractions of the diameter; together they centre the head.
-const COACH_HEIGHT_RATIO = 1.8;
-const COACH_TOP_RATIO = -0.24;
+// As fractions of the diameter; together they center the head.
+const COACH_HEIGHT_RATIO = 1.55;
+const COACH_TOP_RATIO = -0.15;
 
 /** The coach's head in a circle. */
 export function ProfileAvatar({ avatarColor, size = 56 }: ProfileAvatarProps): ReactElement {

@@ -19,6 +19,7 @@ const GRID_GAP = SPACING.lg;
 const MAX_LANDSCAPE_COLUMN_COUNT = 4;
 const MIN_TILE_HEIGHT = 150;
 const MAX_TILE_ASPECT_RATIO = 1.15;
+const MAX_TILE_WIDTH = 320;
 
 function calculateTileSize(
   { width, height, isLandscape }: SafeAreaSize,
@@ -29,7 +30,10 @@ function calculateTileSize(
     ? Math.min(tileCount, MAX_LANDSCAPE_COLUMN_COUNT)
     : portraitColumnCount;
   const rowCount = Math.ceil(tileCount / columnCount);
-  const cellWidth = Math.floor((width - GRID_GAP) / columnCount) - GRID_GAP;
+  const cellWidth = Math.min(
+    Math.floor((width - GRID_GAP) / columnCount) - GRID_GAP,
+    MAX_TILE_WIDTH,
+  );
   const cellHeight = Math.max(
     Math.floor((height - CHILD_HEADER_HEIGHT - GRID_GAP) / rowCount) - GRID_GAP,
     MIN_TILE_HEIGHT,
