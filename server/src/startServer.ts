@@ -7,6 +7,12 @@ export async function startServer(
   server: FastifyInstance,
   settings: ServerSettings,
 ): Promise<void> {
+  server.addHook('onSend', async (_request, reply) => {
+    // A connection that is kept alive after its last response would hold up the shutdown.
+    if (!server.server.listening) {
+      reply.header('Connection', 'close');
+    }
+  });
   closeWithGrace({ logger: server.log }, async ({ err: error }) => {
     if (error) {
       server.log.fatal(error);
