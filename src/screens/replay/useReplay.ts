@@ -15,6 +15,8 @@ import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useNarration, type Narration } from '../../hooks/useNarration';
 import { useScreenTask } from '../../hooks/useScreenTask';
 import { useScreenTimeout } from '../../hooks/useScreenTimeout';
+import { useAppDispatch } from '../../store/hooks';
+import { scheduleNewlyFailedStops } from '../../store/miniGameThunks';
 import type { Stop } from '../../types/game';
 import { fetchExplanation } from './languageModelRequests';
 import { useRecordSaver } from './useRecordSaver';
@@ -67,13 +69,15 @@ function useTryGrading(state: ReplayState, dispatch: Dispatch<ReplayEvent>): voi
 }
 
 function useOutcomeRecording({ record, phase }: ReplayState, initialState: ReplayState): void {
+  const dispatchToStore = useAppDispatch();
   const saveRecord = useRecordSaver();
   const reportEvent = useDiagnostics();
   useEffect(() => {
     if (record !== initialState.record) {
       saveRecord(record);
+      dispatchToStore(scheduleNewlyFailedStops(initialState.record, record));
     }
-  }, [initialState.record, record, saveRecord]);
+  }, [dispatchToStore, initialState.record, record, saveRecord]);
   useEffect(() => {
     if (phase === 'finished') {
       reportEvent('replayFinished');
