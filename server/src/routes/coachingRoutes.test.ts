@@ -1,5 +1,6 @@
 import { createTestServer } from '../../../dev/testing/createTestServer';
 import { STANDARD_START_FEN } from '../../../src/chess/fen';
+import { MAX_OPEN_MODEL_REQUESTS } from './coachingRoutes';
 
 const TEACHING_MOVE = { fen: STANDARD_START_FEN, move: 'g1f3', bigIdeaId: 'development' };
 
@@ -55,4 +56,30 @@ test('fails at once when no language model is configured', async () => {
   const response = await server.inject().post('/v1/coach-line').body(TEACHING_MOVE);
 
   expect(response.json().error.code).toBe('notConfigured');
+});
+
+test('answers 503 at once when too many model requests are open', async () => {
+  const languageModel = createFakeLanguageModel();
+  languageModel.writeCoachLine.mockReturnValue(new Promise(() => undefined));
+  const server = createTestServer({ languageModel });
+
+  const firstResponse = await Promise.race(
+    Array.from({ length: MAX_OPEN_MODEL_REQUESTS + 1 }, () =>
+      server.inject().post('/v1/coach-line').body(TEACHING_MOVE),
+    ),
+  );
+
+  expect(firstResponse.statusCode).toBe(503);
+});
+
+test('does not count a failed request as open', async () => {
+  const server = createTestServer();
+  const illegalMove = { ...TEACHING_MOVE, move: 'g1g3' };
+  for (let count = 0; count < MAX_OPEN_MODEL_REQUESTS; count += 1) {
+    await server.inject().post('/v1/coach-line').body(illegalMove);
+  }
+
+  const response = await server.inject().post('/v1/coach-line').body(TEACHING_MOVE);
+
+  expect(response.statusCode).toBe(200);
 });
