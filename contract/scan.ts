@@ -29,11 +29,16 @@ const moveDetailSchema = z.object({
 });
 export type MoveDetail = z.infer<typeof moveDetailSchema>;
 
+const rotationDegreesSchema = z.literal([0, 90, 180, 270]);
+export type RotationDegrees = z.infer<typeof rotationDegreesSchema>;
+
 export const scanResponseSchema = z.object({
   /** SAN, or the text as read where no legal move fits the cell. */
   moves: z.array(z.string()),
   confidence: fractionSchema,
   /** Parallel to `moves`. */
   moveDetails: z.array(moveDetailSchema).optional(),
+  /** The clockwise rotation that makes the handwriting in the photo upright. */
+  rotationDegrees: rotationDegreesSchema.optional(),
 });
 export type ScanResponse = z.infer<typeof scanResponseSchema>;

@@ -1,0 +1,32 @@
+import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { type GrayImage, MAX_PIXEL_VALUE } from '../image/GrayImage';
+import { RECOGNIZER_PATH } from '../modelPaths';
+import { createRange } from '../statistics';
+import type { Frame } from './frames';
+
+/** Reads an image from `cropText`, of any width. */
+export type Recognizer = (image: GrayImage) => Promise<Frame[]>;
+
+/** Splits a tensor of shape (1, frames, size) by frame. */
+function splitFrames({ data, dims, type }: Tensor): Float32Array[] {
+  if (!(data instanceof Float32Array)) {
+    throw new TypeError(`model output must be float32, received ${type}`);
+  }
+  const [, frameCount, size] = dims;
+  return createRange(0, frameCount).map((index) => data.subarray(index * size, (index + 1) * size));
+}
+
+export async function loadRecognizer(): Promise<Recognizer> {
+  // Scans run in parallel on worker threads, so each keeps to one core.
+  const session = await InferenceSession.create(RECOGNIZER_PATH, { intraOpNumThreads: 1 });
+
+  return async ({ width, height, pixels }) => {
+    const ink = new Float32Array(pixels).map((value) => value / MAX_PIXEL_VALUE);
+    const outputs = await session.run({ ink: new Tensor(ink, [1, 1, height, width]) });
+    const features = splitFrames(outputs.features);
+    return splitFrames(outputs.logProbabilities).map((logProbabilities, index) => ({
+      probabilities: logProbabilities.map(Math.exp),
+      features: features[index],
+    }));
+  };
+}
