@@ -1,5 +1,6 @@
+import { SQUARES } from 'chess.js';
 import { createPuzzleState, reducePuzzle } from '../../src/coaching/puzzle/puzzleReducer';
-import type { PuzzleEvent, PuzzleState } from '../../src/coaching/puzzle/puzzleState';
+import type { PuzzleState, SolvedPuzzleState } from '../../src/coaching/puzzle/puzzleState';
 import { PUZZLES } from '../../src/curriculum/puzzles';
 import { listUnfoundSquares } from '../../src/games/checkStop';
 import { findCorrectMove } from '../../src/games/puzzleRules';
@@ -8,15 +9,20 @@ import type { AppStore } from '../../src/store/createAppStore';
 import { selectPracticeRecord } from '../../src/store/miniGamesSlice';
 import { recordSolvedPuzzle } from '../../src/store/miniGameThunks';
 import { selectActiveProfile } from '../../src/store/profilesSlice';
+import type { Square } from '../../src/types/chess';
 import type { PuzzleTier, PuzzleType } from '../../src/types/curriculum';
 import type { PlayablePuzzle } from '../../src/types/miniGame';
 import type { Puzzle } from '../../src/types/puzzle';
 import { DEFAULT_NOW } from '../seed/builders';
 
-export type AnswerEvent = Extract<PuzzleEvent, { type: 'squareTapped' | 'movePlayed' }>;
-type SolvedState = Extract<PuzzleState, { phase: 'solved' }>;
+/** A square to tap, such as `e4`, or a move to play, such as `e2e4`. */
+export type Answer = string;
 
 const MAX_ANSWER_COUNT = 50;
+
+export function isTap(answer: Answer): answer is Square {
+  return SQUARES.some((square) => square === answer);
+}
 
 export function listTierPuzzles(type: PuzzleType, tier: PuzzleTier): Puzzle[] {
   return PUZZLES.filter((puzzle) => puzzle.type === type && puzzle.tier === tier);
@@ -28,37 +34,39 @@ export function skipTimedPhases(state: PuzzleState): PuzzleState {
   return nextState === state ? state : skipTimedPhases(nextState);
 }
 
+/** Submits `answer`, and stops before any timed phase. */
+export function submitAnswer(state: PuzzleState, answer: Answer): PuzzleState {
+  return reducePuzzle(
+    state,
+    isTap(answer) ? { type: 'squareTapped', square: answer } : { type: 'movePlayed', move: answer },
+  );
+}
+
 /** Starts `puzzle` and submits `answers`, skipping the timed phases around each. */
-export function playAnswers(
-  puzzle: PlayablePuzzle,
-  answers: readonly AnswerEvent[] = [],
-): PuzzleState {
+export function playAnswers(puzzle: PlayablePuzzle, answers: readonly Answer[] = []): PuzzleState {
   return answers.reduce(
-    (state, answer) => skipTimedPhases(reducePuzzle(state, answer)),
+    (state, answer) => skipTimedPhases(submitAnswer(state, answer)),
     skipTimedPhases(createPuzzleState({ puzzle })),
   );
 }
 
-export function getCorrectAnswer({ puzzle, position }: PuzzleState): AnswerEvent {
+export function getCorrectAnswer({ puzzle, position }: PuzzleState): Answer {
   if (puzzle.type === 'checkStop') {
-    return { type: 'squareTapped', square: listUnfoundSquares(puzzle, position)[0] };
+    return listUnfoundSquares(puzzle, position)[0];
   }
-  const move = puzzle.type === 'review' ? puzzle.bestMove : findCorrectMove(puzzle, position);
-  return { type: 'movePlayed', move };
+  return puzzle.type === 'review' ? puzzle.bestMove : findCorrectMove(puzzle, position);
 }
 
 /** Incorrect as the first answer to `puzzle`. */
-export function getIncorrectAnswer(puzzle: Puzzle): AnswerEvent {
-  return puzzle.type === 'checkStop'
-    ? { type: 'squareTapped', square: puzzle.distractorSquare }
-    : { type: 'movePlayed', move: puzzle.distractorMove };
+export function getIncorrectAnswer(puzzle: Puzzle): Answer {
+  return puzzle.type === 'checkStop' ? puzzle.distractorSquare : puzzle.distractorMove;
 }
 
 /** Answers correctly from `initialState`, which must await an answer. */
-export function solvePuzzle(initialState: PuzzleState): SolvedState {
+export function solvePuzzle(initialState: PuzzleState): SolvedPuzzleState {
   let state = initialState;
   for (let answerCount = 0; answerCount < MAX_ANSWER_COUNT; answerCount += 1) {
-    state = skipTimedPhases(reducePuzzle(state, getCorrectAnswer(state)));
+    state = skipTimedPhases(submitAnswer(state, getCorrectAnswer(state)));
     if (state.phase === 'solved') {
       return state;
     }

@@ -68,3 +68,7 @@ export function createRound(record: PracticeRecord, source: RoundSource, now: Da
 export function isLastPuzzle({ earnedStars, puzzleCount }: Round): boolean {
   return earnedStars.length + 1 === puzzleCount;
 }
+
+export function isHigherTier(puzzle: PlayablePuzzle, otherPuzzle: PlayablePuzzle): boolean {
+  return 'tier' in puzzle && 'tier' in otherPuzzle && puzzle.tier > otherPuzzle.tier;
+}

@@ -18,7 +18,6 @@ export type MiniGameType = PlayablePuzzle['type'];
 
 /** The board's own marks, and those that only mini games draw. */
 export interface PuzzleMarks extends BoardMarks {
-  sleepingSquares?: readonly Square[];
   /** The piece that is selected while no other is. */
   defaultSquare?: Square;
   /** Short arrows that start on `from` and point toward `to`. */

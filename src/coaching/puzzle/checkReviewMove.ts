@@ -23,9 +23,10 @@ export async function checkReviewMove(
   engine: Engine,
   { fen, kind, attemptedMove, bestMove }: ReviewPuzzle,
   move: UciMove,
+  signal?: AbortSignal,
 ): Promise<AnswerResult> {
   // `bestMove` is what the reveal shows, so it must pass even if a newer engine disagrees with it.
-  const risk = move === bestMove ? null : await assessMoveRisk(engine, fen, move);
+  const risk = move === bestMove ? null : await assessMoveRisk(engine, fen, move, { signal });
   if (risk) {
     const { reason, showsReply } = MISSES_BY_STOP_KIND[risk.kind];
     return { status: 'missed', reason, reply: showsReply ? risk.bestReply : null };

@@ -21,7 +21,7 @@ function getRevealCue(puzzle: PlayablePuzzle, position: PuzzlePosition): PuzzleC
   const { from, to } = parseUciMove(move);
   return {
     lineIds: ['puzzle.reveal.move'],
-    marks: { arrows: [{ from, to, kind: 'suggestion' }], defaultSquare: from, pointerSquare: to },
+    marks: { arrows: [{ from, to, kind: 'suggestion' }], defaultSquare: from, starSquares: [to] },
   };
 }
 

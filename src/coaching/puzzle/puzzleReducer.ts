@@ -66,8 +66,8 @@ function handleTap(state: PuzzleState, square: Square): PuzzleState {
     : acceptAnswer(state, result);
 }
 
-function applyMoveResult(state: PuzzleProgress, result: AnswerResult): PuzzleState {
-  return result.status === 'missed' ? rejectMove(state, result) : acceptAnswer(state, result);
+function applyMoveResult(state: PuzzleProgress, move: UciMove, result: AnswerResult): PuzzleState {
+  return result.status === 'missed' ? rejectMove(state, move, result) : acceptAnswer(state, result);
 }
 
 function handleMove(state: PuzzleState, move: UciMove): PuzzleState {
@@ -77,8 +77,8 @@ function handleMove(state: PuzzleState, move: UciMove): PuzzleState {
   }
   const nextState = playBoardMove(state, move);
   return puzzle.type === 'review'
-    ? { ...nextState, phase: 'assessingMove', move }
-    : applyMoveResult(nextState, checkPuzzleMove(puzzle, position, move));
+    ? { ...nextState, phase: 'assessingMove', puzzle, move }
+    : applyMoveResult(nextState, move, checkPuzzleMove(puzzle, position, move));
 }
 
 function endPhase(state: PuzzleState): PuzzleState {
@@ -111,7 +111,9 @@ export function reducePuzzle(state: PuzzleState, event: PuzzleEvent): PuzzleStat
     case 'movePlayed':
       return state.phase === 'awaitingAnswer' ? handleMove(state, event.move) : state;
     case 'moveAssessed':
-      return state.phase === 'assessingMove' ? applyMoveResult(state, event.result) : state;
+      return state.phase === 'assessingMove'
+        ? applyMoveResult(state, state.move, event.result)
+        : state;
     case 'phaseEnded':
       return endPhase(state);
   }

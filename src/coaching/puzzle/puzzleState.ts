@@ -1,7 +1,7 @@
 import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { StarCount } from '../../types/adventure';
 import type { Square, SquarePair, UciMove } from '../../types/chess';
-import type { PlayablePuzzle, PuzzleCue } from '../../types/miniGame';
+import type { PlayablePuzzle, PuzzleCue, ReviewPuzzle } from '../../types/miniGame';
 import type { AnswerResult, MissReason, PuzzlePosition } from '../../types/puzzle';
 
 export type HelpLevel = 'none' | 'hint' | 'reveal';
@@ -35,12 +35,14 @@ export type PuzzleState = PuzzleProgress &
     | { phase: 'playingIntro' }
     | { phase: 'awaitingAnswer' }
     /** Only in My Puzzles, whose moves the engine judges outside the reducer. */
-    | { phase: 'assessingMove'; move: UciMove }
+    | { phase: 'assessingMove'; puzzle: ReviewPuzzle; move: UciMove }
     | { phase: 'awaitingReply' }
     | { phase: 'awaitingRefutation'; reply: UciMove; reason: MissReason }
     | { phase: 'explainingMiss' }
     | { phase: 'solved'; stars: StarCount }
   );
+
+export type SolvedPuzzleState = Extract<PuzzleState, { phase: 'solved' }>;
 
 export type PuzzleEvent =
   | { type: 'puzzleStarted'; setup: PuzzleSetup }

@@ -1,6 +1,7 @@
 import { applyMove } from '../../chess/rules';
 import { parseUciMove } from '../../chess/uci';
 import { pickLineVariant } from '../../curriculum/speechLines';
+import { findRecapture } from '../../games/presenters/findRecapture';
 import { getAttackMarks } from '../../games/presenters/sharedMarks';
 import { getMiniGame } from '../../games/registry';
 import { calculatePuzzleStars } from '../../progress/stars';
@@ -61,8 +62,11 @@ export function explainMiss(
   };
 }
 
-/** The board must already show the incorrect move. */
-export function rejectMove(state: PuzzleProgress, { reason, reply }: MissedAnswer): PuzzleState {
+/** The board must already show `move`. */
+export function rejectMove(state: PuzzleProgress, move: UciMove, miss: MissedAnswer): PuzzleState {
+  const { reason } = miss;
+  // Without its recapture, an even exchange would look like a won piece.
+  const reply = miss.reply ?? findRecapture(state.board.fen, parseUciMove(move).to);
   if (!reply) {
     return explainMiss(state, reason);
   }

@@ -1,5 +1,5 @@
 const MENU_LINES = {
-  'miniGames.firstVisit': 'Here are my puzzle games! Tap the big blue one to start.',
+  'miniGames.firstVisit': 'Here are my puzzle games! Tap the blue one to start.',
   'miniGames.welcome.1': 'Which game shall we play? Tap a picture!',
   'miniGames.welcome.2': 'So many puzzles! Which picture will you tap?',
   'miniGames.welcome.3': 'What shall we practise now? Tap a picture!',
@@ -49,7 +49,7 @@ const RUNNER_LINES = {
   'puzzle.matePrize': 'Checkmate! That beats any pile of berries.',
 
   'puzzle.tierRaised': 'You are ready for trickier puzzles!',
-  'puzzle.firstTry': 'You looked first, and got it right!',
+  'puzzle.firstTry': 'You looked so carefully!',
 };
 
 const RESCUE_LINES = {

@@ -42,7 +42,8 @@ export const CHECK_STOP_GAME: MiniGame<CheckStopPuzzle> = {
       marks: {
         ...getAttackMarks(attacks.filter((attack) => foundSquares.includes(attack.to))),
         isDimmed: true,
-        highlightedSquares: [from, to],
+        outlinedSquare: from,
+        highlightedSquares: [to],
       },
     };
   },

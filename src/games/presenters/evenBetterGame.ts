@@ -7,6 +7,7 @@ import { parseFen } from '../../engine/positionFen';
 import type { MiniGame, PuzzleMarks } from '../../types/miniGame';
 import type { EvenBetterPuzzle } from '../../types/puzzle';
 import { calculatePrize } from '../evenBetter';
+import { findRecapture } from './findRecapture';
 import { calculateWonPrize, getPrizeCue } from './prizes';
 
 type BerryPiles = NonNullable<PuzzleMarks['berryPiles']>;
@@ -32,11 +33,16 @@ export const EVEN_BETTER_GAME: MiniGame<EvenBetterPuzzle> = {
   tileTone: 'purple',
 
   getIntro(puzzle) {
-    const { from, to, color, piece: type } = applyMove(puzzle.fen, puzzle.baselineMove);
+    const { from, to, color, piece: type, fenAfter } = applyMove(puzzle.fen, puzzle.baselineMove);
     const berryPiles = listBaselinePiles(puzzle);
+    const recapture = findRecapture(fenAfter, to);
     return {
       lineIds: [berryPiles.length > 0 ? 'evenBetter.intro.gain' : 'evenBetter.intro.evenExchange'],
-      marks: { movePreview: { from, to, piece: { color, type }, tone: 'neutral' }, berryPiles },
+      marks: {
+        movePreview: { from, to, piece: { color, type }, tone: 'neutral' },
+        berryPiles,
+        arrows: recapture ? [{ from: parseUciMove(recapture).from, to, kind: 'threat' }] : [],
+      },
     };
   },
 

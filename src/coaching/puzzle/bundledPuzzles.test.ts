@@ -1,0 +1,47 @@
+import { getIncorrectAnswer, playAnswers, solvePuzzle } from '../../../dev/testing/solvePuzzle';
+import { PUZZLES } from '../../curriculum/puzzles';
+import { calculatePrize } from '../../games/evenBetter';
+import { calculateWonPrize } from '../../games/presenters/prizes';
+import { PUZZLE_TYPES } from '../../types/curriculum';
+import type { Prize, Puzzle } from '../../types/puzzle';
+
+function getPrizeValue(prize: Prize | null) {
+  return prize?.kind === 'mate' ? Infinity : (prize?.netValue ?? 0);
+}
+
+function calculateWonValue(puzzle: Puzzle) {
+  return getPrizeValue(calculateWonPrize(solvePuzzle(playAnswers(puzzle)).position));
+}
+
+test.each(PUZZLE_TYPES)(
+  'finishes every %s puzzle with one star after the hint and the reveal',
+  (type) => {
+    const puzzles = PUZZLES.filter((puzzle) => puzzle.type === type);
+
+    const scores = puzzles.map((puzzle) => {
+      const miss = getIncorrectAnswer(puzzle);
+      return solvePuzzle(playAnswers(puzzle, [miss, miss])).stars;
+    });
+
+    expect(new Set(scores)).toEqual(new Set([1]));
+  },
+);
+
+test('shows a larger prize than the baseline in every Even Better puzzle', () => {
+  const puzzles = PUZZLES.filter((puzzle) => puzzle.type === 'evenBetter');
+
+  const misleadingPuzzles = puzzles.filter(
+    (puzzle) =>
+      calculateWonValue(puzzle) <= getPrizeValue(calculatePrize(puzzle.fen, puzzle.baselineMove)),
+  );
+
+  expect(misleadingPuzzles).toEqual([]);
+});
+
+test('ends every attacking trick with a prize', () => {
+  const puzzles = PUZZLES.filter((puzzle) => puzzle.type === 'trick' && puzzle.goal === 'attack');
+
+  const puzzlesWithoutPrize = puzzles.filter((puzzle) => calculateWonValue(puzzle) <= 0);
+
+  expect(puzzlesWithoutPrize).toEqual([]);
+});
