@@ -1,3 +1,4 @@
+import { inspectAfterMoves } from '../../coaching/risk/variations';
 import {
   getCapturedType,
   getDestination,
@@ -8,7 +9,7 @@ import {
 import { getCenterDistance, getKingDistance } from '../../engine/geometry';
 import { generateLegalMoves } from '../../engine/legalMoves';
 import type { Position } from '../../engine/Position';
-import { evaluateAfterMove, findCheapestMove } from './tactics';
+import { findCheapestMove } from './tactics';
 
 /** Exceeds every king distance, so that centralization decides first. */
 const CENTER_DISTANCE_WEIGHT = 10;
@@ -23,7 +24,7 @@ export function listMajorPieceSquares({ board }: Position): number[] {
 
 /** Tells whether `move` neither stalemates the bare king nor lets him capture. */
 export function keepsForcedWin(position: Position, move: EncodedMove): boolean {
-  return evaluateAfterMove(position, move, () => {
+  return inspectAfterMoves(position, [move], () => {
     const replies = generateLegalMoves(position);
     return replies.length === 0
       ? position.isInCheck()

@@ -1,3 +1,4 @@
+import { inspectAfterMoves } from '../../coaching/risk/variations';
 import {
   BLACK,
   BOARD_WIDTH,
@@ -11,13 +12,7 @@ import { generateLegalMoves } from '../../engine/legalMoves';
 import type { Position } from '../../engine/Position';
 import { formatFen } from '../../engine/positionFen';
 import { chooseKingReply, keepsForcedWin, listMajorPieceSquares } from './bareKing';
-import {
-  evaluateAfterMove,
-  findCheapestMove,
-  findMatingMove,
-  forcesMateInTwo,
-  isCheckingMove,
-} from './tactics';
+import { findCheapestMove, findMatingMove, forcesMateInTwo, isCheckingMove } from './tactics';
 
 const CENTER_DISTANCE_WEIGHT = 0.5;
 
@@ -86,9 +81,9 @@ function listWinningMoves(position: Position): EncodedMove[] {
 
 /** Returns `getCost` after `move` and the king's reply, or 0 when `move` mates. */
 function evaluateTurn(position: Position, move: EncodedMove, getCost: PositionCost): number {
-  return evaluateAfterMove(position, move, () => {
+  return inspectAfterMoves(position, [move], () => {
     const reply = chooseKingReply(position);
-    return reply === null ? 0 : evaluateAfterMove(position, reply, () => getCost(position));
+    return reply === null ? 0 : inspectAfterMoves(position, [reply], () => getCost(position));
   });
 }
 
@@ -113,7 +108,7 @@ function countLinesToEdgeAfterCheck(position: Position): number {
 function chooseQueenMove(position: Position, moves: readonly EncodedMove[]): EncodedMove | null {
   const quietMoves = moves.filter((move) => !isCheckingMove(position, move));
   return findCheapestMove(listCheapestMoves(position, quietMoves, calculateBoxArea), (move) =>
-    evaluateAfterMove(position, move, () => measureKingApproach(position)),
+    inspectAfterMoves(position, [move], () => measureKingApproach(position)),
   );
 }
 
@@ -122,7 +117,7 @@ function chooseRookMove(position: Position, moves: readonly EncodedMove[]): Enco
   const confiningMoves = listCheapestMoves(position, moves, countLinesToEdge);
   const preparingMoves = listCheapestMoves(position, confiningMoves, countLinesToEdgeAfterCheck);
   return findCheapestMove(preparingMoves, (move) =>
-    evaluateAfterMove(position, move, () => measureRookProximity(position)),
+    inspectAfterMoves(position, [move], () => measureRookProximity(position)),
   );
 }
 
@@ -134,9 +129,10 @@ export function chooseTechniqueMove(position: Position): EncodedMove {
   const moves = listWinningMoves(position);
   const chooseMove =
     listMajorPieceSquares(position).length === 1 ? chooseQueenMove : chooseRookMove;
+  const matesInTwo = moves.filter((candidate) => forcesMateInTwo(position, candidate));
   const move =
     findMatingMove(position) ??
-    moves.find((candidate) => forcesMateInTwo(position, candidate)) ??
+    findCheapestMove(matesInTwo, (mate) => evaluateTurn(position, mate, calculateBoxArea)) ??
     chooseMove(position, moves);
   if (move === null) {
     throw new RangeError(`position must have a winning move, received ${formatFen(position)}`);

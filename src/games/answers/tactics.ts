@@ -1,3 +1,4 @@
+import { inspectAfterMoves } from '../../coaching/risk/variations';
 import type { EncodedMove } from '../../engine/encoding';
 import {
   generateLegalMoves,
@@ -16,20 +17,8 @@ export function findCheapestMove(
   return moves.length > 0 ? moves[costs.indexOf(Math.min(...costs))] : null;
 }
 
-/** Calls `evaluate` while `move` is made on `position`. */
-export function evaluateAfterMove<Result>(
-  position: Position,
-  move: EncodedMove,
-  evaluate: () => Result,
-): Result {
-  position.makeMove(move);
-  const result = evaluate();
-  position.unmakeMove();
-  return result;
-}
-
 export function isCheckingMove(position: Position, move: EncodedMove): boolean {
-  return evaluateAfterMove(position, move, () => position.isInCheck());
+  return inspectAfterMoves(position, [move], () => position.isInCheck());
 }
 
 export function findMatingMove(position: Position): EncodedMove | null {
@@ -37,12 +26,12 @@ export function findMatingMove(position: Position): EncodedMove | null {
 }
 
 export function allowsMateInOne(position: Position, move: EncodedMove): boolean {
-  return evaluateAfterMove(position, move, () => findMatingMove(position) !== null);
+  return inspectAfterMoves(position, [move], () => findMatingMove(position) !== null);
 }
 
 /** False for a move that mates or stalemates at once. */
 export function forcesMateInTwo(position: Position, move: EncodedMove): boolean {
-  return evaluateAfterMove(position, move, () => {
+  return inspectAfterMoves(position, [move], () => {
     const replies = generateLegalMoves(position);
     return replies.length > 0 && replies.every((reply) => allowsMateInOne(position, reply));
   });
@@ -50,7 +39,7 @@ export function forcesMateInTwo(position: Position, move: EncodedMove): boolean 
 
 /** Returns the opponent's best exchange after `move`, if it wins more than `move` captured. */
 export function findWinningReply(position: Position, move: EncodedMove): EncodedMove | null {
-  return evaluateAfterMove(position, move, () => {
+  return inspectAfterMoves(position, [move], () => {
     const winningReplies = generateLegalTacticalMoves(position).filter(
       (reply) => evaluateExchange(position, reply) > getMaterialGain(move),
     );

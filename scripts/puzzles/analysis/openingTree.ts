@@ -1,0 +1,112 @@
+import { isCapture } from '../../../src/coaching/risk/captures';
+import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
+import { getMovedType, NO_MOVE, PAWN, type EncodedMove } from '../../../src/engine/encoding';
+import { generateLegalMoves } from '../../../src/engine/legalMoves';
+import { convertToUci } from '../../../src/engine/notation';
+import type { Position } from '../../../src/engine/Position';
+import { formatFen, parseFen } from '../../../src/engine/positionFen';
+import { allowsMateInOne, findWinningReply } from '../../../src/games/answers/tactics';
+import { removeCompletedTask } from '../../../src/games/opening';
+import { createSeededRandom } from '../../../src/random/random';
+import type { UciMove } from '../../../src/types/chess';
+import type { OpeningTask } from '../../../src/types/puzzle';
+import { CLASSICAL_REPERTOIRE, listBookMoves } from '../sampling/openingBook';
+import { measureBestGain, SHALLOW_DEPTH } from './materialSearch';
+import { listSoundMoves, sortByActivity } from './soundMoves';
+
+export const MAX_OPENING_DROP_CP = 100;
+/** Bounds the search: a move that leads nowhere after this many replies discards the puzzle. */
+const MAX_REPLY_ATTEMPTS = 2;
+
+/** Tells whether the opponent would mate or win material if the side to move passed. */
+export function facesThreat(position: Position): boolean {
+  return inspectAfterMoves(position, [NO_MOVE], () => measureBestGain(position, 1)) > 0;
+}
+
+/** Returns the moves that perform one of `tasks` or meet a threat, whether or not they are sound. */
+export function listPurposefulMoves(
+  position: Position,
+  tasks: readonly OpeningTask[],
+): EncodedMove[] {
+  const fen = formatFen(position);
+  const isThreatened = facesThreat(position);
+  return generateLegalMoves(position).filter(
+    (move) =>
+      removeCompletedTask(tasks, fen, convertToUci(move)).length < tasks.length ||
+      (isThreatened &&
+        findWinningReply(position, move) === null &&
+        !allowsMateInOne(position, move)),
+  );
+}
+
+function copyAfterMove(position: Position, move: EncodedMove): Position {
+  return parseFen(inspectAfterMoves(position, [move], formatFen));
+}
+
+/** A reply leaves nothing to capture. It is a pawn's threat when `mustThreaten` is set. */
+function listReplies(position: Position, mustThreaten: boolean): EncodedMove[] {
+  const random = createSeededRandom(position.fullmoveNumber);
+  const pawnMoves = generateLegalMoves(position).filter((move) => getMovedType(move) === PAWN);
+  const replies = mustThreaten
+    ? sortByActivity(position, pawnMoves)
+    : listBookMoves(position, CLASSICAL_REPERTOIRE, random);
+  return replies.filter((reply) =>
+    inspectAfterMoves(
+      position,
+      [reply],
+      () =>
+        !position.isInCheck() &&
+        (facesThreat(position) === mustThreaten || (isCapture(reply) && !mustThreaten)) &&
+        measureBestGain(position, SHALLOW_DEPTH) === 0,
+    ),
+  );
+}
+
+async function listLinesAfterMove(
+  position: Position,
+  tasks: readonly OpeningTask[],
+  mustThreaten: boolean,
+): Promise<UciMove[][]> {
+  if (tasks.length === 0) {
+    return [[]];
+  }
+  for (const reply of listReplies(position, mustThreaten).slice(0, MAX_REPLY_ATTEMPTS)) {
+    const lines = await listOpeningLines(copyAfterMove(position, reply), tasks, false);
+    if (lines.length > 0) {
+      return lines.map((line) => [convertToUci(reply), ...line]);
+    }
+  }
+  return [];
+}
+
+/**
+ * Returns every sound way to complete `tasks`, with one reply to each move. Returns no lines when
+ * any sound move leads to a position in which the tasks cannot be completed.
+ */
+export async function listOpeningLines(
+  position: Position,
+  tasks: readonly OpeningTask[],
+  isFirstReplyThreat: boolean,
+): Promise<UciMove[][]> {
+  const candidates = listPurposefulMoves(position, tasks);
+  const soundMoves = await listSoundMoves(position, candidates, MAX_OPENING_DROP_CP);
+  // A sound gambit would have to be accepted, which would praise a child for ignoring a threat.
+  if (soundMoves.some((move) => findWinningReply(position, move) !== null)) {
+    return [];
+  }
+  const lines: UciMove[][] = [];
+  for (const move of soundMoves) {
+    const uciMove = convertToUci(move);
+    const openTasks = removeCompletedTask(tasks, formatFen(position), uciMove);
+    const endings = await listLinesAfterMove(
+      copyAfterMove(position, move),
+      openTasks,
+      isFirstReplyThreat,
+    );
+    if (endings.length === 0) {
+      return [];
+    }
+    lines.push(...endings.map((ending) => [uciMove, ...ending]));
+  }
+  return lines;
+}

@@ -1,0 +1,66 @@
+import { getKingRegion } from '../../../src/chess/kingRegion';
+import { BLACK, type EncodedMove } from '../../../src/engine/encoding';
+import { getCenterDistance } from '../../../src/engine/geometry';
+import { generateLegalMoves } from '../../../src/engine/legalMoves';
+import { convertToUci } from '../../../src/engine/notation';
+import type { Position } from '../../../src/engine/Position';
+import { formatFen } from '../../../src/engine/positionFen';
+import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
+import { chooseKingReply, keepsForcedWin } from '../../../src/games/answers/bareKing';
+import { chooseTechniqueMove } from '../../../src/games/answers/matingTechnique';
+import { forcesMateInTwo, isCheckingMove } from '../../../src/games/answers/tactics';
+import { listThreats } from '../analysis/threats';
+import type { PuzzleDraft } from '../PuzzleGroup';
+import { isInRange, type Range } from '../sampling/thinning';
+
+export interface CatchKingOptions {
+  /** The bare king's distance from the center: 0 on the four central squares, 6 in a corner. */
+  centerDistance: Range;
+  /** The number of the child's moves in the solution. */
+  moveCount: Range;
+}
+
+function playTechnique(position: Position): EncodedMove[] {
+  const move = chooseTechniqueMove(position);
+  const reply = inspectAfterMoves(position, [move], chooseKingReply);
+  return reply === null
+    ? [move]
+    : [move, reply, ...inspectAfterMoves(position, [move, reply], playTechnique)];
+}
+
+function countRegionSquares(position: Position): number {
+  return getKingRegion(formatFen(position), 'b').length;
+}
+
+export function composeCatchKing(
+  position: Position,
+  options: CatchKingOptions,
+): PuzzleDraft | null {
+  const centerDistance = getCenterDistance(position.board.sides[BLACK].kingSquare);
+  if (!isInRange(centerDistance, options.centerDistance) || listThreats(position).length > 0) {
+    return null;
+  }
+  const moves = generateLegalMoves(position);
+  const winningMoves = moves.filter((move) => keepsForcedWin(position, move));
+  const losingCheck = moves.find(
+    (move) => !winningMoves.includes(move) && isCheckingMove(position, move),
+  );
+  const solution = playTechnique(position);
+  const moveCount = Math.ceil(solution.length / 2);
+  const isValid =
+    isInRange(moveCount, options.moveCount) &&
+    (moveCount > 2 || forcesMateInTwo(position, solution[0])) &&
+    // The first move must show the idea of the game, so it removes two squares or more.
+    inspectAfterMoves(position, solution.slice(0, 2), countRegionSquares) <
+      countRegionSquares(position) - 1;
+  if (losingCheck === undefined || !isValid) {
+    return null;
+  }
+  return {
+    type: 'catchKing',
+    fen: formatFen(position),
+    solution: solution.map(convertToUci),
+    acceptedMoves: winningMoves.map(convertToUci),
+    distractorMove: convertToUci(losingCheck),
+  };
+}
