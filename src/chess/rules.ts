@@ -1,5 +1,7 @@
 import { Chess, type Move } from 'chess.js';
 import type { Color, PieceSymbol, Square, SquarePair, UciMove } from '../types/chess';
+import { getSideToMove } from './fen';
+import { getOppositeColor } from './pieces';
 import { formatUciMove, parseUciMove } from './uci';
 
 /** A legal move with its effects, as serialisable data. */
@@ -71,4 +73,13 @@ export function getPositionStatus(fen: string): PositionStatus {
 export function findCheckedKing(fen: string): Square | null {
   const position = loadPosition(fen);
   return position.isCheck() ? position.findPiece({ type: 'k', color: position.turn() })[0] : null;
+}
+
+/** Returns the checks against the side to move. */
+export function listKingAttacks(fen: string): SquarePair[] {
+  const kingSquare = findCheckedKing(fen);
+  const attackerColor = getOppositeColor(getSideToMove(fen));
+  return kingSquare
+    ? listAttackers(fen, kingSquare, attackerColor).map((from) => ({ from, to: kingSquare }))
+    : [];
 }

@@ -1,6 +1,5 @@
-import { findKingSquare, getSideToMove, parsePlacement } from '../chess/fen';
-import { getOppositeColor } from '../chess/pieces';
-import { getLegalDestinations, listAttackers, loadPosition } from '../chess/rules';
+import { findKingSquare, parsePlacement } from '../chess/fen';
+import { getLegalDestinations, listKingAttacks, loadPosition } from '../chess/rules';
 import {
   getFileIndex,
   listAdjacentSquares,
@@ -17,17 +16,6 @@ export interface IllegalMoveExplanation {
 }
 
 const CASTLING_MOVES = ['e1g1', 'e1c1', 'e8g8', 'e8c8'];
-
-function listKingAttacks(fen: string): SquarePair[] {
-  const color = getSideToMove(fen);
-  const kingSquare = findKingSquare(fen, color);
-  return kingSquare
-    ? listAttackers(fen, kingSquare, getOppositeColor(color)).map((from) => ({
-        from,
-        to: kingSquare,
-      }))
-    : [];
-}
 
 /** Moves `piece` regardless of legality and keeps the side to move. */
 function forceMove(fen: string, piece: Piece, { from, to }: SquarePair): string {

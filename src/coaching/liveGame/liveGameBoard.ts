@@ -1,9 +1,10 @@
 import { parsePlacement } from '../../chess/fen';
 import { getKingRegion, hasBareKing } from '../../chess/kingRegion';
-import { applyMove } from '../../chess/rules';
+import { applyMove, listKingAttacks } from '../../chess/rules';
 import { listAdjacentSquares } from '../../chess/squares';
 import { parseUciMove } from '../../chess/uci';
-import type { BoardMarks, MovePreview } from '../../types/board';
+import type { BoardArrow, BoardMarks, MovePreview } from '../../types/board';
+import type { SquarePair } from '../../types/chess';
 import type { Stop } from '../../types/game';
 import type { LiveGame } from '../../types/liveGame';
 import {
@@ -20,17 +21,29 @@ interface LiveGameBoard {
 }
 
 function getReplyPreview(stop: Stop, fen: string): MovePreview | null {
-  if (stop.kind !== 'tacticalThreat' || !stop.bestReply) {
+  if (!stop.bestReply) {
     return null;
   }
   const { from, to, color, piece } = applyMove(fen, stop.bestReply);
   return { from, to, piece: { color, type: piece }, tone: 'threat' };
 }
 
+/** Shows the reply arriving and the check that it gives. Returns null for a reply that is no check. */
+function getCheckingReplyMarks(stop: Stop, fen: string): BoardMarks | null {
+  const checks = stop.bestReply ? listKingAttacks(applyMove(fen, stop.bestReply).fenAfter) : [];
+  return checks.length > 0
+    ? { movePreview: getReplyPreview(stop, fen), arrows: checks.map(convertToThreatArrow) }
+    : null;
+}
+
+function convertToThreatArrow({ from, to }: SquarePair): BoardArrow {
+  return { from, to, kind: 'threat' };
+}
+
 function getQuestionMarks(stop: Stop, fen: string): BoardMarks {
   return {
     isDimmed: true,
-    movePreview: getReplyPreview(stop, fen),
+    movePreview: stop.kind === 'tacticalThreat' ? getReplyPreview(stop, fen) : null,
     glowSquares: stop.hintsUsed >= GLOW_WRONG_TAP_COUNT ? stop.answerSquares : [],
   };
 }
@@ -38,7 +51,7 @@ function getQuestionMarks(stop: Stop, fen: string): BoardMarks {
 export function getRevealMarks(stop: Stop, fen: string): BoardMarks {
   const { answerSquares, attacks } = stop;
   const placement = parsePlacement(fen);
-  const movePreview = getReplyPreview(stop, fen);
+  const { movePreview } = getQuestionMarks(stop, fen);
   const attackerSquares = [...attacks, ...(movePreview ? [movePreview] : [])].map(
     ({ from }) => from,
   );
@@ -48,12 +61,13 @@ export function getRevealMarks(stop: Stop, fen: string): BoardMarks {
     glowSquares: answerSquares,
     threatenedSquares: stop.kind === 'promotionThreat' ? [] : answerSquares,
     spotlightSquares: [...answerSquares, ...attackerSquares],
-    arrows: attacks.map(({ from, to }) => ({ from, to, kind: 'threat' })),
+    arrows: attacks.map(convertToThreatArrow),
     ringSquares: isMissedOpportunity(stop) ? answerSquares : [],
     crossedSquares:
       stop.kind === 'stalemate'
         ? listAdjacentSquares(answerSquares[0]).filter((square) => !placement.has(square))
         : [],
+    ...(stop.kind === 'mateThreat' && getCheckingReplyMarks(stop, fen)),
   };
 }
 

@@ -13,6 +13,7 @@ interface ArrowShapeProps {
 const UNITS_PER_SQUARE = 100;
 const TAIL_INSET = 26;
 const TIP_INSET = 26;
+const MIN_TIP_DISTANCE = 110;
 const SHAFT_HALF_WIDTH = 10;
 const HEAD_HALF_WIDTH = 28;
 const HEAD_LENGTH = 40;
@@ -27,7 +28,7 @@ export function ArrowShape({ arrow, geometry }: ArrowShapeProps): ReactElement {
   const scale = geometry.squareSize / UNITS_PER_SQUARE;
   const length = Math.hypot(end.x - start.x, end.y - start.y) / scale;
   const angleDegrees = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
-  const tipX = length - TIP_INSET;
+  const tipX = Math.max(length - TIP_INSET, MIN_TIP_DISTANCE);
   const headX = tipX - HEAD_LENGTH;
   return (
     <G transform={`translate(${start.x} ${start.y}) rotate(${angleDegrees}) scale(${scale})`}>

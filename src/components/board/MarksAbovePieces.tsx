@@ -19,7 +19,7 @@ interface MarksAbovePiecesProps {
   marks: BoardMarks;
 }
 
-const RING_RATIO = 1.16;
+const RING_RATIO = 1.32;
 const CROSS_RATIO = 0.7;
 const BERRY_RATIO = 0.4;
 

@@ -31,7 +31,7 @@ export function MarksBelowPieces({ marks }: MarksBelowPiecesProps): ReactElement
   const { regionSquares = [], spotlightSquares, glowSquares, starSquares } = marks;
   return (
     <>
-      {regionSquares.length > 0 && <RegionContour squares={regionSquares} />}
+      {regionSquares.length > 0 && !marks.isDimmed && <RegionContour squares={regionSquares} />}
       {spotlightSquares && (
         <View
           style={[StyleSheet.absoluteFill, styles.shade, { backgroundColor: colors.boardOverlay }]}

@@ -22,7 +22,7 @@ import { DURATION_MS, SIZE, SPACING } from '../../ui/tokens';
 const MAX_BADGE_COUNT = 4;
 const BADGE_SIZE = 68;
 const ACTION_SIZE = 80;
-const COACH_WIDTH_FRACTION = 0.64;
+const COACH_WIDTH_FRACTION = 0.7;
 const OPPONENT_HEIGHT_FRACTION = 0.34;
 
 function ThinkingBadge({ index }: { index: number }): ReactElement {

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { BoardThumbnail } from '../../components/board/BoardThumbnail';
 import { ParentScreenLayout } from '../../components/layout/ParentScreenLayout';
-import { SceneryCard } from '../../components/layout/SceneryCard';
+import { OpponentPortrait } from '../../components/OpponentPortrait';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { applyLiveGameEvent, selectActiveLiveGame } from '../../store/liveGameThunks';
 import { selectActiveProfile } from '../../store/profilesSlice';
 import type { ScreenProps } from '../../types/navigation';
 import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
+import { MeasuredView } from '../../ui/components/MeasuredView';
 import { Text } from '../../ui/components/Text';
+
+const OPPONENT_HEIGHT_FRACTION = 0.24;
 
 export function ResignScreen({ navigation }: ScreenProps<'Resign'>): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +46,24 @@ export function ResignScreen({ navigation }: ScreenProps<'Resign'>): ReactElemen
         </>
       }
     >
-      <SceneryCard>{(size) => game && <BoardThumbnail fen={game.fen} size={size} />}</SceneryCard>
+      <Card tone='yellow' style={styles.picture}>
+        <MeasuredView contentStyle={styles.board}>
+          {({ width, height }) =>
+            game && (
+              <>
+                <OpponentPortrait
+                  level={game.engineLevel}
+                  height={height * OPPONENT_HEIGHT_FRACTION}
+                />
+                <BoardThumbnail
+                  fen={game.fen}
+                  size={Math.min(width, height * (1 - OPPONENT_HEIGHT_FRACTION))}
+                />
+              </>
+            )
+          }
+        </MeasuredView>
+      </Card>
       <Card>
         <Text>{t('game.resign.message', { nickname })}</Text>
         <Text variant='caption' color='textSecondary'>
@@ -52,3 +73,8 @@ export function ResignScreen({ navigation }: ScreenProps<'Resign'>): ReactElemen
     </ParentScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { flexGrow: 1, minHeight: 220 },
+  board: { justifyContent: 'center' },
+});
