@@ -38,6 +38,18 @@ export function solveLesson(lessonId: LessonId, untilStepId?: LessonStepId): Les
   return continueLesson(createLessonState(lessonId), untilStepId);
 }
 
+/** Returns the taps and moves that answer one step. */
+export function listStepAnswers(lessonId: LessonId, stepId: LessonStepId): LessonEvent[] {
+  const events: LessonEvent[] = [];
+  let state = solveLesson(lessonId, stepId);
+  while (state.phase === 'awaitingAnswer') {
+    const event = getCorrectEvent(state);
+    events.push(event);
+    state = reduceLesson(state, event);
+  }
+  return events;
+}
+
 export function continueLesson(initialState: LessonState, untilStepId?: LessonStepId): LessonState {
   let state = initialState;
   for (let eventCount = 0; eventCount < MAX_EVENT_COUNT; eventCount += 1) {

@@ -41,6 +41,7 @@ export function StarArc({ starCount, width, isAnimated = false }: StarArcProps):
             key={rotation}
             style={[
               styles.star,
+              index >= starCount && styles.emptyStar,
               { left: left * width, top: top * width, transform: [{ rotate: rotation }] },
             ]}
           >
@@ -60,4 +61,5 @@ export function StarArc({ starCount, width, isAnimated = false }: StarArcProps):
 
 const styles = StyleSheet.create({
   star: { position: 'absolute' },
+  emptyStar: { opacity: 0.6 },
 });

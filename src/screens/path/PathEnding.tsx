@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FilledStar from '../../assets/art/icons/star-filled.svg';
 import { LAND_ART } from '../../assets/art/landArt';
+import castleLandscape from '../../assets/art/scenery/castle-landscape.webp';
 import { CelebrationLayout } from '../../components/rewards/CelebrationLayout';
 import { RewardArt } from '../../components/rewards/RewardArt';
 import { PATH_NODES } from '../../curriculum/path';
 import { getReward } from '../../curriculum/rewards';
 import { useAdventureProgress } from '../../hooks/useAdventureProgress';
 import { useNarration } from '../../hooks/useNarration';
+import { useSafeAreaSize } from '../../hooks/useSafeAreaSize';
 import { getRewardSource } from '../../progress/rewards';
 import { MAX_STARS } from '../../progress/stars';
 import { endingPresented } from '../../store/adventureSlice';
@@ -24,6 +26,7 @@ const STAR_SIZE = 36;
 
 export function PathEnding(): ReactElement {
   const { t } = useTranslation();
+  const { isLandscape } = useSafeAreaSize();
   const dispatch = useAppDispatch();
   const { id: profileId } = useAppSelector(selectActiveProfile);
   const { completedNodes, ownedRewards } = useAdventureProgress();
@@ -41,7 +44,11 @@ export function PathEnding(): ReactElement {
   };
 
   return (
-    <CelebrationLayout narration={narration} scenery={LAND_ART[5]} onBack={closeEnding}>
+    <CelebrationLayout
+      narration={narration}
+      scenery={isLandscape ? castleLandscape : LAND_ART[5]}
+      onBack={closeEnding}
+    >
       <Card>
         <Text role='heading' variant='heading' align='center' maxFontSizeMultiplier={1.2}>
           {t('adventure.path.endingTitle')}

@@ -29,10 +29,11 @@ const ACTIVITY_GLYPHS: Record<PathNode['kind'], GlyphName> = {
   game: 'game',
 };
 const STATE_TONES: Record<NodeProgress['state'], Tone> = {
-  locked: 'inset',
+  locked: 'disabled',
   open: 'accent',
   done: 'primary',
 };
+const MAX_CONTROL_SCALE = 1.8;
 const OUTLINE_WIDTH = 3;
 const HALO_WIDTH = 11;
 const STAR_ARC_RATIO = 1.35;
@@ -51,7 +52,7 @@ export const PathNodeButton = memo(function PathNodeButton({
   const pulse = useAnimation('pulse');
 
   const isNext = isCurrent && state === 'open';
-  const controlScale = Math.max(1, scale);
+  const controlScale = Math.min(Math.max(1, scale), MAX_CONTROL_SCALE);
   const size = (isNext ? SIZE.pathNodeCurrent : SIZE.pathNode) * controlScale;
   const rewardSize = SIZE.pathNode * REWARD_RATIO * controlScale;
   const { x, y } = getNodeCenter(node);

@@ -1,11 +1,11 @@
 import { PATH_NODES } from '../../curriculum/path';
-import { calculateOverlapArea, getCoachBounds, getNodeBounds } from './pathLayout';
+import { getCoachBounds, getNodeBounds, hasOverlap } from './pathLayout';
 
 test.each(PATH_NODES)('keeps the coach at node $id clear of every other node', (node) => {
   const coachBounds = getCoachBounds(node);
 
   const coveredNodes = PATH_NODES.filter(
-    (other) => other !== node && calculateOverlapArea(coachBounds, getNodeBounds(other)) > 0,
+    (other) => other !== node && hasOverlap(coachBounds, getNodeBounds(other)),
   );
 
   expect(coveredNodes).toEqual([]);

@@ -1,5 +1,5 @@
 import { LAND_HEIGHT, LAND_WIDTH, LANDS } from '../../curriculum/lands';
-import { PATH_NODES } from '../../curriculum/path';
+import { FINAL_PATH_NODE, PATH_NODES } from '../../curriculum/path';
 import { LAND_NUMBERS, type LandNumber, type PathNode } from '../../types/adventure';
 
 // Every length is in the units of the land pictures, measured from the top left of the whole map.
@@ -12,26 +12,25 @@ interface Rectangle {
 }
 
 export const MAP_HEIGHT = LAND_HEIGHT * LAND_NUMBERS.length;
-export const COACH_HEIGHT = 108;
+export const COACH_HEIGHT = 100;
 /** Includes a friend, who stands to the right. */
-const COACH_WIDTH = 130;
-const COACH_FEET_X = 50;
+const COACH_WIDTH = 120;
+const COACH_FEET_X = 47;
 const NODE_RADIUS = 36;
 const STAR_ARC_HEIGHT = 30;
 const REWARD_WIDTH = 52;
 
-/** Where the coach's feet may be, relative to his node's centre, in order of preference. */
-const COACH_OFFSETS = [
-  { x: 0, y: -24 },
-  { x: -30, y: -22 },
-  { x: 30, y: -22 },
-  { x: 84, y: 34 },
-  { x: -120, y: 34 },
-  { x: 84, y: 70 },
-  { x: -120, y: 70 },
-  { x: -70, y: -20 },
-  { x: 70, y: -10 },
-];
+/** The coach's feet may cover this much of the top of his own node. */
+const FOOTHOLD_HEIGHT = 12;
+const OFFSET_LENGTHS = Array.from({ length: 16 }, (_, index) => index * 10);
+
+/** Sideways and downward displacements from the top of a node, shortest first. */
+const COACH_OFFSETS = OFFSET_LENGTHS.flatMap((y) =>
+  OFFSET_LENGTHS.flatMap((x) => [
+    { x, y },
+    { x: -x, y },
+  ]),
+).sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y));
 
 export function getLandTop(land: LandNumber): number {
   return MAP_HEIGHT - land * LAND_HEIGHT;
@@ -64,34 +63,38 @@ function getStarBounds(node: PathNode): Rectangle {
   };
 }
 
-export function calculateOverlapArea(first: Rectangle, second: Rectangle): number {
-  const width =
-    Math.min(first.left + first.width, second.left + second.width) -
-    Math.max(first.left, second.left);
-  const height =
-    Math.min(first.top + first.height, second.top + second.height) -
-    Math.max(first.top, second.top);
-  return Math.max(0, width) * Math.max(0, height);
+export function hasOverlap(first: Rectangle, second: Rectangle): boolean {
+  return (
+    first.left < second.left + second.width &&
+    second.left < first.left + first.width &&
+    first.top < second.top + second.height &&
+    second.top < first.top + first.height
+  );
 }
 
-/** Places the coach on or beside `node`, where he covers least of the other nodes and their stars. */
-export function getCoachBounds(node: PathNode): Rectangle {
-  const center = getNodeCenter(node);
-  const obstacles = [
-    ...PATH_NODES.filter((other) => other !== node).map(getNodeBounds),
-    ...PATH_NODES.slice(0, PATH_NODES.indexOf(node)).map(getStarBounds),
-  ];
-  const sumCoveredArea = (bounds: Rectangle): number =>
-    obstacles.reduce((area, obstacle) => area + calculateOverlapArea(bounds, obstacle), 0);
+function isClearOf(bounds: Rectangle, obstacles: readonly Rectangle[]): boolean {
+  return !obstacles.some((obstacle) => hasOverlap(bounds, obstacle));
+}
 
-  return COACH_OFFSETS.map(({ x, y }) => ({
-    left: center.x + x - COACH_FEET_X,
-    top: center.y + y - COACH_HEIGHT,
+/** Returns the position nearest to the top of `node` that covers no node and, if possible, no stars. */
+export function getCoachBounds(node: PathNode): Rectangle {
+  const nodeBounds = getNodeBounds(node);
+  const feetY = nodeBounds.top + FOOTHOLD_HEIGHT;
+  const nodeObstacles = PATH_NODES.map((other) =>
+    other === node ? { ...nodeBounds, top: feetY } : getNodeBounds(other),
+  );
+  // The coach stays at the final node after it is done.
+  const starredNodes =
+    node === FINAL_PATH_NODE ? PATH_NODES : PATH_NODES.slice(0, PATH_NODES.indexOf(node));
+  const starObstacles = starredNodes.map(getStarBounds);
+
+  const candidates = COACH_OFFSETS.map(({ x, y }) => ({
+    left: getNodeCenter(node).x + x - COACH_FEET_X,
+    top: feetY + y - COACH_HEIGHT,
     width: COACH_WIDTH,
     height: COACH_HEIGHT,
   }))
     .filter(({ left }) => left >= 0 && left + COACH_WIDTH <= LAND_WIDTH)
-    .reduce((best, candidate) =>
-      sumCoveredArea(candidate) < sumCoveredArea(best) ? candidate : best,
-    );
+    .filter((bounds) => isClearOf(bounds, nodeObstacles));
+  return candidates.find((bounds) => isClearOf(bounds, starObstacles)) ?? candidates[0];
 }

@@ -22,6 +22,7 @@ const REGULAR_METRICS = { buttonSize: 76, artHeight: 124, textVariant: 'heading'
 
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): ReactElement {
   const { t } = useTranslation();
+  const { stars, retryRoute } = route.params;
   const { height } = useSafeAreaSize();
   const { narration, praiseText, newRewardId, openReplay, showNext } = useResult({
     navigation,
@@ -33,7 +34,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
     <CelebrationLayout
       narration={narration}
       scenery={resultScenery}
-      starCount={route.params.stars}
+      starCount={stars}
       onBack={() => navigation.goBack()}
     >
       {(praiseText !== null || newRewardId) && (
@@ -54,12 +55,14 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
         </Card>
       )}
       <View style={styles.buttons}>
-        <IconButton
-          glyph='retry'
-          label={t('adventure.result.playAgain')}
-          size={buttonSize}
-          onPress={() => navigation.replace(...route.params.retryRoute)}
-        />
+        {retryRoute && (
+          <IconButton
+            glyph='retry'
+            label={t('adventure.result.playAgain')}
+            size={buttonSize}
+            onPress={() => navigation.replace(...retryRoute)}
+          />
+        )}
         {openReplay && (
           <IconButton
             glyph='replay'

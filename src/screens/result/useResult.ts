@@ -55,7 +55,8 @@ export function useResult({ navigation, route }: ScreenProps<'Result'>): Result 
   }
 
   function showNext(): void {
-    const isFinalGame = retryRoute[0] === 'LiveGame' && retryRoute[1].nodeId === FINAL_PATH_NODE.id;
+    const isFinalGame =
+      retryRoute?.[0] === 'LiveGame' && retryRoute[1].nodeId === FINAL_PATH_NODE.id;
     if (rewardIndex + 1 < newRewardIds.length) {
       setRewardIndex(rewardIndex + 1);
     } else if (isFinalGame && gameId && !hasOpenedReplay) {
