@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatMoveName } from '../../../i18n/formatMoveName';
 import { listMoveStatuses, type ScanReview } from '../../../scoresheet/scanReview';
 import { Card } from '../../../ui/components/Card';
@@ -27,26 +27,20 @@ export function MoveTable({
 }: MoveTableProps): ReactElement {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
-  const viewportHeight = useRef(0);
+  const pressedIndex = useRef<number>(null);
+  // A phone cannot scroll until the content has been measured.
+  const [contentHeight, setContentHeight] = useState(0);
   const statuses = listMoveStatuses(review);
   const rowCount = Math.ceil((statuses.length + (onAppend ? 1 : 0)) / 2);
-  const selectedRowIndex = Math.floor(selectedIndex / 2);
 
-  const centerRow = useCallback((rowIndex: number, animated: boolean) => {
-    const y = (rowIndex + 0.5) * ROW_HEIGHT - viewportHeight.current / 2;
-    scrollView.current?.scrollTo({ y: Math.max(y, 0), animated });
-  }, []);
-
+  // A pressed cell is already visible, and must not move away under the finger.
   useEffect(() => {
-    if (viewportHeight.current > 0) {
-      centerRow(selectedRowIndex, true);
+    if (selectedIndex !== pressedIndex.current) {
+      const previousRowIndex = Math.max(Math.floor(selectedIndex / 2) - 1, 0);
+      scrollView.current?.scrollTo({ y: previousRowIndex * ROW_HEIGHT, animated: false });
     }
-  }, [centerRow, selectedRowIndex]);
-
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    viewportHeight.current = nativeEvent.layout.height;
-    centerRow(selectedRowIndex, false);
-  }
+    pressedIndex.current = null;
+  }, [selectedIndex, contentHeight]);
 
   function renderCell(index: number): ReactNode {
     const move = review.moves[index];
@@ -75,7 +69,10 @@ export function MoveTable({
         text={moveText}
         variant={statuses[index]}
         isSelected={index === selectedIndex}
-        onPress={() => onSelect(index)}
+        onPress={() => {
+          pressedIndex.current = index;
+          onSelect(index);
+        }}
       />
     );
   }
@@ -91,7 +88,10 @@ export function MoveTable({
           {t('importGame.sides.b')}
         </Text>
       </View>
-      <ScrollView ref={scrollView} onLayout={handleLayout}>
+      <ScrollView
+        ref={scrollView}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      >
         {Array.from({ length: rowCount }, (_, rowIndex) => (
           <View key={rowIndex} style={[styles.row, styles.moveRow]}>
             <Text
@@ -114,7 +114,7 @@ export function MoveTable({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, minHeight: 2.5 * ROW_HEIGHT },
+  card: { flex: 1, minHeight: 3 * ROW_HEIGHT },
   face: { gap: SPACING.xs, padding: SPACING.sm, paddingRight: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   moveRow: { height: ROW_HEIGHT },
