@@ -21,6 +21,7 @@ export const GAME_LINES = {
   'game.yourTurn.2': 'Your go! What can you see?',
   'game.yourTurn.3': 'Take your time. What would you like to try?',
   'game.yourTurn.4': 'Over to you! Who wants to move?',
+  'game.opponentTurn': 'Let’s see what they do.',
   'game.inCheck': 'Your king is in check!',
   'game.shrinkBox': 'Can you make the box smaller?',
 
