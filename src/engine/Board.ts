@@ -31,6 +31,10 @@ export class Board {
   middlegameScore = 0;
   endgameScore = 0;
 
+  hasBothKings(): boolean {
+    return this.sides.every((side) => side.kingSquare !== NO_SQUARE);
+  }
+
   /** On a board that holds only pawns, the first promotion wins. */
   isPawnRace(): boolean {
     return this.sides.every((side) => side.nonPawns.count === 0);
@@ -75,8 +79,8 @@ export class Board {
     this.indexHash ^= added.indexKey ^ removed.indexKey;
     this.verificationHash ^= added.verificationKey ^ removed.verificationKey;
     this.pawnKingHash ^= added.pawnKingKey ^ removed.pawnKingKey;
-    this.middlegameScore += added.middlegameScore - removed.middlegameScore;
-    this.endgameScore += added.endgameScore - removed.endgameScore;
+    this.middlegameScore += added.middlegameCp - removed.middlegameCp;
+    this.endgameScore += added.endgameCp - removed.endgameCp;
   }
 
   private updateTotals(side: Side, piece: number, square: number, countChange: 1 | -1): void {
@@ -85,8 +89,8 @@ export class Board {
     this.indexHash ^= contribution.indexKey;
     this.verificationHash ^= contribution.verificationKey;
     this.pawnKingHash ^= contribution.pawnKingKey;
-    this.middlegameScore += countChange * contribution.middlegameScore;
-    this.endgameScore += countChange * contribution.endgameScore;
+    this.middlegameScore += countChange * contribution.middlegameCp;
+    this.endgameScore += countChange * contribution.endgameCp;
     if (type !== PAWN && type !== KING) {
       side.pieceMaterialCp += countChange * EXCHANGE_VALUES_CP[type];
       side.bishopCount += type === BISHOP ? countChange : 0;

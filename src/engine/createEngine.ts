@@ -1,11 +1,12 @@
 import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
 import type { Engine, SearchRequest, SearchResult } from './Engine';
 import { searchIteratively } from './search/iterativeDeepening';
+import type { SliceCallback } from './search/SlicedSearch';
 import { TranspositionTable } from './search/TranspositionTable';
 
 export interface EngineOptions {
   /** Awaited between the slices of a search. It receives the node count of the finished slice. */
-  yieldToHost?: (sliceNodeCount: number) => Promise<void>;
+  yieldToHost?: SliceCallback;
 }
 
 /**

@@ -4,13 +4,14 @@ const MAX_RANDOM_MOVE_CHANCE = 0.3;
 const FIRST_QUIESCENCE_LEVEL = 3;
 
 /** Indexed by `level - 1`. The top level keeps just enough noise to vary its openings. */
-const NOISE_BY_LEVEL_CP = [900, 450, 330, 250, 190, 130, 80, 45, 20, 6];
+const NOISE_BY_LEVEL_CP = [1200, 900, 800, 600, 400, 260, 150, 70, 20, 6];
 const MAX_NODES_BY_LEVEL = [500, 1000, 1500, 2500, 4000, 6000, 9000, 15_000, 25_000, 60_000];
 
 interface LevelSettings {
   maxDepth: number;
   maxNodes: number;
   noiseCp: number;
+  concedesLostGames: boolean;
   usesQuiescence: boolean;
   randomMoveChance: number;
 }
@@ -23,6 +24,7 @@ export function getLevelSettings(level: number): LevelSettings {
     maxDepth: level,
     maxNodes: MAX_NODES_BY_LEVEL[level - MIN_LEVEL],
     noiseCp: NOISE_BY_LEVEL_CP[level - MIN_LEVEL],
+    concedesLostGames: level === MIN_LEVEL,
     usesQuiescence: level >= FIRST_QUIESCENCE_LEVEL,
     randomMoveChance: (MAX_RANDOM_MOVE_CHANCE * (MAX_LEVEL - level)) / (MAX_LEVEL - MIN_LEVEL),
   };

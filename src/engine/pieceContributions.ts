@@ -11,14 +11,14 @@ interface PieceContribution extends PhaseScores {
 }
 
 function createContribution(color: number, type: number, square: number): PieceContribution {
-  const { middlegameScore, endgameScore } = getPieceSquareScore(color, type, square);
+  const { middlegameCp, endgameCp } = getPieceSquareScore(color, type, square);
   const indexKey = createZobristKey();
   return {
     indexKey,
     verificationKey: createZobristKey(),
     pawnKingKey: type === PAWN || type === KING ? indexKey : 0,
-    middlegameScore,
-    endgameScore,
+    middlegameCp,
+    endgameCp,
   };
 }
 

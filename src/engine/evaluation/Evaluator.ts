@@ -5,7 +5,7 @@ import type { Position } from '../Position';
 import * as endgame from './endgame';
 import { evaluatePawnStructure, type PawnStructureScores } from './pawnStructure';
 
-const { WHITE, BLACK, NO_SQUARE } = encoding;
+const { WHITE, BLACK } = encoding;
 const { getMopUpBonus, getWinningScale } = endgame;
 
 /** Both sides' `pieceMaterialCp` at which the middlegame scores have their full weight. */
@@ -33,8 +33,7 @@ export class Evaluator {
     this.position = position;
     this.noiseCp = noiseCp;
     this.noiseSeed = noiseSeed;
-    this.usesEndgameRules =
-      usesEndgameRules && position.board.sides.every((side) => side.kingSquare !== NO_SQUARE);
+    this.usesEndgameRules = usesEndgameRules && position.board.hasBothKings();
   }
 
   /** Returns whole centipawns for the side to move. */
@@ -50,13 +49,13 @@ export class Evaluator {
     const white = board.sides[WHITE];
     const black = board.sides[BLACK];
     const pawnStructure = this.getPawnStructure(board);
-    const middlegameScore = board.middlegameScore + pawnStructure.middlegameScore;
-    const endgameScore = board.endgameScore + pawnStructure.endgameScore;
+    const middlegameScore = board.middlegameScore + pawnStructure.middlegameCp;
+    const endgameScore = board.endgameScore + pawnStructure.endgameCp;
     const materialCp = white.pieceMaterialCp + black.pieceMaterialCp;
     const score =
       endgameScore +
       getMiddlegameWeight(materialCp) * (middlegameScore - endgameScore) +
-      (materialCp === 0 ? pawnStructure.promotionRaceScore : 0) +
+      (materialCp === 0 ? pawnStructure.promotionRaceCp : 0) +
       (white.bishopCount > 1 ? BISHOP_PAIR_BONUS_CP : 0) -
       (black.bishopCount > 1 ? BISHOP_PAIR_BONUS_CP : 0);
 

@@ -20,7 +20,7 @@ const KING_SHELTER_PENALTIES_CP = [0, 0, 6, 14, 18, 20, 20, 26];
 
 export interface PawnStructureScores extends PhaseScores {
   /** Applies only when both sides have nothing but pawns and kings. */
-  promotionRaceScore: number;
+  promotionRaceCp: number;
 }
 
 interface SideScores extends PhaseScores {
@@ -85,8 +85,8 @@ function evaluateSide(board: Board, color: number): SideScores {
   const ownRanks = rearmostRanks[color];
   const enemyRanks = rearmostRanks[color ^ 1];
   let weaknessPenalty = 0;
-  let middlegameScore = 0;
-  let endgameScore = 0;
+  let middlegameCp = 0;
+  let endgameCp = 0;
   let promotionDistance = Infinity;
   for (let index = 0; index < count; index += 1) {
     const square = squares[index];
@@ -104,8 +104,8 @@ function evaluateSide(board: Board, color: number): SideScores {
       enemyRanks[fileIndex - 1] >= rankForEnemy &&
       enemyRanks[fileIndex + 1] >= rankForEnemy;
     if (isPassed) {
-      middlegameScore += PASSED_PAWN_MIDDLEGAME_BONUSES_CP[rank];
-      endgameScore +=
+      middlegameCp += PASSED_PAWN_MIDDLEGAME_BONUSES_CP[rank];
+      endgameCp +=
         PASSED_PAWN_ENDGAME_BONUSES_CP[rank] +
         PASSED_PAWN_KING_DISTANCE_WEIGHTS_CP[rank] * getKingDistanceLead(board, square, color);
       if (outrunsEnemyKing(board, square, color)) {
@@ -114,8 +114,8 @@ function evaluateSide(board: Board, color: number): SideScores {
     }
   }
   return {
-    middlegameScore: middlegameScore - weaknessPenalty - getKingShelterPenalty(board, color),
-    endgameScore: endgameScore - weaknessPenalty,
+    middlegameCp: middlegameCp - weaknessPenalty - getKingShelterPenalty(board, color),
+    endgameCp: endgameCp - weaknessPenalty,
     promotionDistance,
   };
 }
@@ -132,8 +132,8 @@ export function evaluatePawnStructure(board: Board): PawnStructureScores {
   const white = evaluateSide(board, WHITE);
   const black = evaluateSide(board, BLACK);
   return {
-    middlegameScore: white.middlegameScore - black.middlegameScore,
-    endgameScore: white.endgameScore - black.endgameScore,
-    promotionRaceScore: getPromotionRaceBonus(white, black) - getPromotionRaceBonus(black, white),
+    middlegameCp: white.middlegameCp - black.middlegameCp,
+    endgameCp: white.endgameCp - black.endgameCp,
+    promotionRaceCp: getPromotionRaceBonus(white, black) - getPromotionRaceBonus(black, white),
   };
 }

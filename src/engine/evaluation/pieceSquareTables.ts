@@ -15,8 +15,8 @@ import { getCenterDistance } from '../geometry';
 
 /** Centipawns from White's side. The evaluation blends them by the material that is left. */
 export interface PhaseScores {
-  middlegameScore: number;
-  endgameScore: number;
+  middlegameCp: number;
+  endgameCp: number;
 }
 
 /** All values are centipawns. */
@@ -135,7 +135,7 @@ export function getPieceSquareScore(color: number, type: number, square: number)
   const endgameBonus = advanceBonus - weights.endgameCenterWeight * getCenterDistance(square);
   const sign = color === WHITE ? 1 : -1;
   return {
-    middlegameScore: (sign * (weights.middlegameValue + middlegameBonus)) | 0,
-    endgameScore: (sign * (weights.endgameValue + endgameBonus)) | 0,
+    middlegameCp: (sign * (weights.middlegameValue + middlegameBonus)) | 0,
+    endgameCp: (sign * (weights.endgameValue + endgameBonus)) | 0,
   };
 }

@@ -2,12 +2,11 @@ import { NO_MOVE, type EncodedMove } from '../encoding';
 import type { MovePicker } from './MovePicker';
 
 /** Where a frame continues: at its start, or with the score of one kind of child search. */
-type ResumePoint =
-  | 'start'
-  | 'afterNullMove'
-  | 'afterReducedSearch'
-  | 'afterZeroWindowSearch'
-  | 'afterFullSearch';
+export const AT_START = 0;
+export const AFTER_NULL_MOVE = 1;
+export const AFTER_REDUCED_SEARCH = 2;
+export const AFTER_ZERO_WINDOW_SEARCH = 3;
+export const AFTER_FULL_SEARCH = 4;
 
 const NO_MOVES: readonly EncodedMove[] = [];
 
@@ -15,7 +14,7 @@ const NO_MOVES: readonly EncodedMove[] = [];
 export class SearchFrame {
   readonly ply: number;
   readonly picker: MovePicker;
-  resumePoint: ResumePoint = 'start';
+  resumePoint: number = AT_START;
   /** The remaining plies before quiescence. */
   depth = 0;
   /** The side to move is already sure of `alpha`, and its opponent can avoid `beta` or more. */
@@ -43,7 +42,7 @@ export class SearchFrame {
 
   /** Sets the arguments of the node's search. */
   startNode(depth: number, alpha: number, beta: number): void {
-    this.resumePoint = 'start';
+    this.resumePoint = AT_START;
     this.depth = depth;
     this.alpha = alpha;
     this.beta = beta;

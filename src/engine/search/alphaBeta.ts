@@ -5,6 +5,7 @@ import * as depthAdjustments from './depthAdjustments';
 import * as pruning from './pruning';
 import * as quiescence from './quiescence';
 import type { SearchContext } from './SearchContext';
+import * as searchFrame from './SearchFrame';
 import type { SearchFrame } from './SearchFrame';
 import * as transpositionTable from './TranspositionTable';
 
@@ -14,6 +15,8 @@ const { isSafelyAboveBeta, hasDecisiveLead, canTryNullMove, getNullMoveDepth } =
 const { areQuietMovesFutile } = pruning;
 const { searchQuiescence } = quiescence;
 const { DRAW_SCORE_CP, INFINITE_SCORE_CP, MATE_SCORE_CP, MAX_PLY } = scores;
+const { AT_START, AFTER_NULL_MOVE, AFTER_REDUCED_SEARCH } = searchFrame;
+const { AFTER_ZERO_WINDOW_SEARCH, AFTER_FULL_SEARCH } = searchFrame;
 const { LOWER_BOUND, UPPER_BOUND, EXACT_BOUND } = transpositionTable;
 
 /**
@@ -84,7 +87,7 @@ function expandNode(context: SearchContext, frame: SearchFrame): number {
     }
     if (canTryNullMove(frame) && context.frames[frame.ply - 1].move !== NO_MOVE) {
       makeMove(context, frame, NO_MOVE);
-      frame.resumePoint = 'afterNullMove';
+      frame.resumePoint = AFTER_NULL_MOVE;
       return searchChild(context, frame, getNullMoveDepth(frame), frame.alpha, frame.beta);
     }
   }
@@ -118,23 +121,23 @@ function searchNextMove(context: SearchContext, frame: SearchFrame): number {
   frame.childDepth = isExtended ? frame.depth : frame.depth - 1;
 
   if (frame.searchedMoveCount === 1) {
-    frame.resumePoint = 'afterFullSearch';
+    frame.resumePoint = AFTER_FULL_SEARCH;
     return searchChild(context, frame, frame.childDepth, frame.alpha, frame.beta);
   }
   const reduction = getLateMoveReduction(frame, position);
-  frame.resumePoint = reduction > 0 ? 'afterReducedSearch' : 'afterZeroWindowSearch';
+  frame.resumePoint = reduction > 0 ? AFTER_REDUCED_SEARCH : AFTER_ZERO_WINDOW_SEARCH;
   return searchChild(context, frame, frame.childDepth - reduction, frame.alpha, frame.alpha + 1);
 }
 
 /** Searches the move again, more thoroughly, when a cheaper search says that it beats alpha. */
 function receiveMoveScore(context: SearchContext, frame: SearchFrame, score: number): number {
   if (score > frame.alpha) {
-    if (frame.resumePoint === 'afterReducedSearch') {
-      frame.resumePoint = 'afterZeroWindowSearch';
+    if (frame.resumePoint === AFTER_REDUCED_SEARCH) {
+      frame.resumePoint = AFTER_ZERO_WINDOW_SEARCH;
       return searchChild(context, frame, frame.childDepth, frame.alpha, frame.alpha + 1);
     }
-    if (frame.resumePoint === 'afterZeroWindowSearch' && score < frame.beta) {
-      frame.resumePoint = 'afterFullSearch';
+    if (frame.resumePoint === AFTER_ZERO_WINDOW_SEARCH && score < frame.beta) {
+      frame.resumePoint = AFTER_FULL_SEARCH;
       return searchChild(context, frame, frame.childDepth, frame.alpha, frame.beta);
     }
     recordBestMove(context, frame, score);
@@ -175,11 +178,11 @@ function finishMoves(context: SearchContext, frame: SearchFrame): number {
 /** Runs the frame at `ply` until it needs another. Returns that frame's ply, or -1 after the root. */
 export function runSearchStep(context: SearchContext, ply: number): number {
   const frame = context.frames[ply];
-  if (frame.resumePoint === 'start') {
+  if (frame.resumePoint === AT_START) {
     return enterNode(context, frame);
   }
   const score = -context.frames[ply + 1].score | 0;
-  if (frame.resumePoint !== 'afterNullMove') {
+  if (frame.resumePoint !== AFTER_NULL_MOVE) {
     return receiveMoveScore(context, frame, score);
   }
   context.position.unmakeMove();

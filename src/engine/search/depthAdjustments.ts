@@ -8,9 +8,9 @@ const { PAWN, TACTICAL_MOVE_MASK, getDestination, getMovedType, getRelativeRank 
 const { canWinPiece } = staticExchange;
 
 const REDUCTION_MIN_DEPTH = 3;
-const UNREDUCED_MOVE_COUNT = 2;
 const FIRST_ENEMY_HALF_RANK = 4;
-const ZERO_WINDOW_REDUCTION = 0.6;
+const PRINCIPAL_NODE_REDUCTION = 0.5;
+const ZERO_WINDOW_REDUCTION = 1;
 const REDUCTION_SCALE = 0.5;
 const MAX_MOVE_COUNT = 256;
 const LOGARITHMS = new Float64Array(MAX_MOVE_COUNT).map((_, value) => Math.log(value));
@@ -38,15 +38,10 @@ function isForcingMove(position: Position, move: EncodedMove): boolean {
  */
 export function getLateMoveReduction(frame: SearchFrame, position: Position): number {
   const { depth, searchedMoveCount } = frame;
-  if (
-    depth < REDUCTION_MIN_DEPTH ||
-    searchedMoveCount <= UNREDUCED_MOVE_COUNT ||
-    frame.isInCheck ||
-    isForcingMove(position, frame.move)
-  ) {
+  if (depth < REDUCTION_MIN_DEPTH || frame.isInCheck || isForcingMove(position, frame.move)) {
     return 0;
   }
-  const baseReduction = frame.isPrincipalNode ? 0 : ZERO_WINDOW_REDUCTION;
+  const baseReduction = frame.isPrincipalNode ? PRINCIPAL_NODE_REDUCTION : ZERO_WINDOW_REDUCTION;
   const reduction =
     (baseReduction + REDUCTION_SCALE * LOGARITHMS[depth] * LOGARITHMS[searchedMoveCount]) | 0;
   return reduction < frame.childDepth ? reduction : frame.childDepth - 1;

@@ -3,16 +3,13 @@ import type { SearchRequest, SearchResult } from '../Engine';
 import { generateLegalMoves } from '../legalMoves';
 import { convertToUci } from '../notation';
 import { countPliesToMate, INFINITE_SCORE_CP } from '../scores';
-import * as alphaBeta from './alphaBeta';
-import { MAX_QUIESCENCE_NODES } from './quiescence';
 import { SearchContext } from './SearchContext';
-import type { TranspositionTable } from './TranspositionTable';
+import type { SearchFrame } from './SearchFrame';
+import { SlicedSearch, type SliceCallback } from './SlicedSearch';
+import { EXACT_BOUND, type TranspositionTable } from './TranspositionTable';
 
-const { runSearchStep } = alphaBeta;
-
-export const MAX_SLICE_NODES = 1000;
-/** A slice's last step may be a whole quiescence search. */
-const SLICE_TARGET_NODES = MAX_SLICE_NODES - MAX_QUIESCENCE_NODES;
+const ASPIRATION_MIN_DEPTH = 5;
+const ASPIRATION_MARGIN_CP = 35;
 const MAX_DEPTH = 64;
 /** Reductions can hide a faster mate, so the search goes this much deeper than the mate it found. */
 const MATE_CONFIRMATION_PLIES = 3;
@@ -47,61 +44,59 @@ function isConclusive({ depth, score, principalVariation }: Iteration): boolean 
   );
 }
 
-/** Returns the ply at which to resume, or -1 when the root has finished. */
-function runSteps(context: SearchContext, startPly: number, nodeLimit: number): number {
-  let ply = startPly;
-  while (ply >= 0 && context.nodeCount < nodeLimit) {
-    ply = runSearchStep(context, ply);
+/**
+ * Searches one ply deeper than `previous`. A narrow (aspiration) window around the previous score
+ * cuts off more; the full window follows only when the new score falls outside it.
+ */
+async function searchNextDepth(
+  search: SlicedSearch,
+  root: SearchFrame,
+  previous: Iteration,
+): Promise<Iteration> {
+  const depth = previous.depth + 1;
+  const isInsideWindow =
+    depth >= ASPIRATION_MIN_DEPTH &&
+    (await search.searchRoot(
+      depth,
+      previous.score - ASPIRATION_MARGIN_CP,
+      previous.score + ASPIRATION_MARGIN_CP,
+    )) &&
+    root.bound === EXACT_BOUND;
+  const isComplete =
+    isInsideWindow || (await search.searchRoot(depth, -INFINITE_SCORE_CP, INFINITE_SCORE_CP));
+  const { score, principalVariation } = root;
+  if (isComplete) {
+    return { depth, score, principalVariation };
   }
-  return ply;
+  // An unfinished iteration counts only when it has found a move that beats the previous best.
+  const hasNewBestMove =
+    principalVariation.length > 0 && principalVariation[0] !== previous.principalVariation[0];
+  return hasNewBestMove && root.bound === EXACT_BOUND
+    ? { depth: previous.depth, score, principalVariation }
+    : previous;
 }
 
 /**
  * Searches to depth 1, then 2, and so on, so that a result is ready whenever the nodes run out and
- * each iteration orders the moves of the next. Awaits `pause` after every slice, the last included,
- * so that consecutive searches never merge into one long task.
+ * each iteration orders the moves of the next. Awaits `onSliceEnd` after the last slice too, so
+ * that consecutive searches never merge into one long task.
  */
 export async function searchIteratively(
   request: SearchRequest,
   table: TranspositionTable,
-  pause: (sliceNodeCount: number) => Promise<void>,
+  onSliceEnd: SliceCallback,
 ): Promise<SearchResult> {
   validateLimits(request);
   table.clearEntries();
   const context = new SearchContext(request, table);
-  const {
-    maxNodes,
-    frames: [root],
-  } = context;
+  const search = new SlicedSearch(context, onSliceEnd);
   const maxDepth = Math.min(request.maxDepth, MAX_DEPTH);
-  let sliceStart = 0;
-
-  /** Returns false when the nodes run out first. */
-  async function completeIteration(depth: number): Promise<boolean> {
-    root.startNode(depth, -INFINITE_SCORE_CP, INFINITE_SCORE_CP);
-    let ply = 0;
-    while (ply >= 0 && context.nodeCount < maxNodes) {
-      if (context.nodeCount - sliceStart >= SLICE_TARGET_NODES) {
-        await pause(context.nodeCount - sliceStart);
-        sliceStart = context.nodeCount;
-      }
-      ply = runSteps(context, ply, Math.min(sliceStart + SLICE_TARGET_NODES, maxNodes));
-    }
-    return ply < 0;
-  }
 
   let best = evaluateRoot(context);
-  while (best.depth < maxDepth && context.nodeCount < maxNodes && !isConclusive(best)) {
-    const isComplete = await completeIteration(best.depth + 1);
-    const { score, principalVariation } = root;
-    // An unfinished iteration counts only when it has found a move that beats the previous best.
-    const hasNewBestMove =
-      principalVariation.length > 0 && root.bestMove !== best.principalVariation[0];
-    if (isComplete || hasNewBestMove) {
-      best = { depth: isComplete ? root.depth : best.depth, score, principalVariation };
-    }
+  while (best.depth < maxDepth && context.nodeCount < context.maxNodes && !isConclusive(best)) {
+    best = await searchNextDepth(search, context.frames[0], best);
   }
-  await pause(context.nodeCount - sliceStart);
+  await search.endSlice();
 
   const principalVariation = best.principalVariation.map(convertToUci);
   return {
