@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { G, Line, Path } from 'react-native-svg';
 import type { BoardArrow } from '../../types/board';
+import type { ColorName } from '../../ui/colors';
 import { useColors } from '../../ui/theme';
 import { getSquareCenter, type BoardGeometry } from './boardGeometry';
 
 interface ArrowShapeProps {
   arrow: BoardArrow;
   geometry: BoardGeometry;
+  /** The color of a `path` arrow. */
+  dotColor?: ColorName;
 }
 
 // Lengths are in hundredths of a square, along an arrow that points right.
@@ -21,7 +24,11 @@ const DOT_DIAMETER = 14;
 const DOT_SPACING = 28;
 const DOT_INSET = 46;
 
-export function ArrowShape({ arrow, geometry }: ArrowShapeProps): ReactElement {
+export function ArrowShape({
+  arrow,
+  geometry,
+  dotColor = 'boardMoveIndicator',
+}: ArrowShapeProps): ReactElement {
   const colors = useColors();
   const start = getSquareCenter(arrow.from, geometry);
   const end = getSquareCenter(arrow.to, geometry);
@@ -36,7 +43,7 @@ export function ArrowShape({ arrow, geometry }: ArrowShapeProps): ReactElement {
         <Line
           x1={DOT_INSET}
           x2={length - DOT_INSET}
-          stroke={colors.boardMoveIndicator}
+          stroke={colors[dotColor]}
           strokeWidth={DOT_DIAMETER}
           strokeLinecap='round'
           strokeDasharray={[0.1, DOT_SPACING]}

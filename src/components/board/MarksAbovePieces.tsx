@@ -95,7 +95,11 @@ function MovePreviewMark({ from, to, piece, tone }: MovePreview): ReactElement {
   return (
     <>
       <BoardCanvas>
-        <ArrowShape arrow={{ from, to, kind: 'path' }} geometry={geometry} />
+        <ArrowShape
+          arrow={{ from, to, kind: 'path' }}
+          geometry={geometry}
+          dotColor={tone === 'threat' ? 'boardRegionContour' : 'boardMoveIndicator'}
+        />
       </BoardCanvas>
       <SquareOverlay square={to} label={t('board.movePreview', { from, to })}>
         <View style={[StyleSheet.absoluteFill, styles.previewBacking, backingColors]} />

@@ -14,8 +14,10 @@ export interface CoachPanelProps {
   narration: Narration;
   pose?: CoachPose;
   bigIdeaId?: BigIdeaId;
-  /** One or two child-sized buttons, shown instead of the Big Idea badge. Give them `flexGrow`. */
-  controls?: ReactNode;
+  /** A child-sized button, shown instead of the Big Idea badge. Give it `flexGrow`. */
+  primaryControl?: ReactNode;
+  /** Follows `primaryControl`. A small phone has no room for it, so it must not be essential. */
+  secondaryControl?: ReactNode;
 }
 
 interface CoachRowProps extends CoachPanelProps {
@@ -36,11 +38,17 @@ function getBubbleTone(pose: CoachPose | undefined): Tone {
 function PanelAccessory({
   narration,
   bigIdeaId,
-  controls,
+  primaryControl,
+  secondaryControl,
   isCompact,
 }: CoachPanelProps & { isCompact: boolean }): ReactNode {
-  if (controls) {
-    return <View style={[styles.controls, !isCompact && styles.controlRow]}>{controls}</View>;
+  if (primaryControl) {
+    return (
+      <View style={styles.controlRow}>
+        {primaryControl}
+        {!isCompact && secondaryControl}
+      </View>
+    );
   }
   return (
     bigIdeaId && (
@@ -118,7 +126,6 @@ const styles = StyleSheet.create({
   },
   bubble: { minHeight: 112 },
   compactBubble: { flex: 1, minHeight: 96 },
-  controls: { gap: SPACING.xs },
   controlRow: { flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1, gap: SPACING.lg, paddingTop: SPACING.xxl },
   columnBubble: { minHeight: 132 },

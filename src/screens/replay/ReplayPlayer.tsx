@@ -1,4 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isPassingGrade } from '../../coaching/replay/gradeTry';
 import { getReplayMarks } from '../../coaching/replay/replayMarks';
 import { findCurrentStop, type ReplayState } from '../../coaching/replay/replayState';
@@ -6,9 +8,10 @@ import { PlayableBoard } from '../../components/board/PlayableBoard';
 import { BigIdeaBadge } from '../../components/coach/BigIdeaBadge';
 import { ActivityLayout } from '../../components/layout/ActivityLayout';
 import type { CoachPose } from '../../types/coach';
+import { IconButton } from '../../ui/components/IconButton';
 import { DURATION_MS } from '../../ui/tokens';
-import { FinishedControls, PlaybackControls } from './ReplayControls';
 import { ReplayTimeline } from './ReplayTimeline';
+import { ShowMeButton } from './ShowMeButton';
 import { useReplay } from './useReplay';
 
 interface ReplayPlayerProps {
@@ -41,10 +44,12 @@ export function ReplayPlayer({
   onLeave,
   onRestart,
 }: ReplayPlayerProps): ReactElement {
+  const { t } = useTranslation();
   const { state, dispatch, narration, postponeReveal } = useReplay(initialState);
   const stop = state.phase === 'seeking' ? undefined : findCurrentStop(state);
   const marks = useMemo(() => getReplayMarks(state), [state]);
   const isAwaitingTry = state.phase === 'awaitingTry';
+  const isFinished = state.phase === 'finished';
 
   return (
     <ActivityLayout
@@ -58,14 +63,30 @@ export function ReplayPlayer({
         )
       }
       banner={<ReplayTimeline state={state} />}
-      controls={
-        state.phase === 'finished' ? (
-          <FinishedControls onDone={onLeave} onRestart={onRestart} />
+      primaryControl={
+        isFinished ? (
+          <IconButton
+            glyph='check'
+            tone='primary'
+            label={t('replay.done')}
+            onPress={onLeave}
+            style={styles.doneButton}
+          />
         ) : (
-          <PlaybackControls
-            canReveal={isAwaitingTry}
-            onReveal={() => dispatch({ type: 'revealRequested' })}
-            onSkip={() => dispatch({ type: 'skipRequested' })}
+          <ShowMeButton
+            disabled={!isAwaitingTry}
+            onPress={() => dispatch({ type: 'revealRequested' })}
+          />
+        )
+      }
+      secondaryControl={
+        isFinished ? (
+          <IconButton glyph='replay' label={t('replay.watchAgain')} onPress={onRestart} />
+        ) : (
+          <IconButton
+            glyph='fastForward'
+            label={t('replay.skip')}
+            onPress={() => dispatch({ type: 'skipRequested' })}
           />
         )
       }
@@ -86,3 +107,7 @@ export function ReplayPlayer({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  doneButton: { flexGrow: 1 },
+});
