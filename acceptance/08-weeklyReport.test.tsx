@@ -23,7 +23,7 @@ test('shows the most failed idea and the last failed position on Monday', async 
   await openParentHub();
   await pressButton('See report');
 
-  expect(screen.getByRole('heading', { name: 'Mo’s week, 4–10 Jan' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Mo’s week 4–10 Jan' })).toBeOnTheScreen();
   expect(screen.getByLabelText('5 Stops')).toBeOnTheScreen();
   expect(screen.getByLabelText('2 Solved')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Can they take it?' })).toBeOnTheScreen();

@@ -21,7 +21,7 @@ interface GameListItemProps {
   entry: GameEntry;
 }
 
-const BOARD_WIDTH_RATIO = 0.39;
+const BOARD_WIDTH_RATIO = 0.36;
 const MAX_BOARD_SIZE = 132;
 
 /** Loads its own record, so the list reads only the games that it has mounted. */

@@ -23,7 +23,7 @@ interface ReportPreviewCardProps {
   onOpen: () => void;
 }
 
-const IMAGE_WIDTH_RATIO = 0.43;
+const IMAGE_WIDTH_RATIO = 0.4;
 const MAX_IMAGE_SIZE = 150;
 
 export function ReportPreviewCard({ isUnread, onOpen }: ReportPreviewCardProps): ReactElement {

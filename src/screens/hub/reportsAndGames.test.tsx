@@ -28,6 +28,16 @@ describe('Weekly Report', () => {
     ).toBeOnTheScreen();
   });
 
+  test('returns to Home from the game that its empty state starts', async () => {
+    await renderParentHub();
+    await pressButton('See report');
+
+    await pressButton('Play a game');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Closet' })).toBeOnTheScreen();
+  });
+
   test('opens on the running week when last week had no games', async () => {
     await renderParentHub([
       seedProfile(),
@@ -65,7 +75,7 @@ describe('Weekly Report', () => {
 
     await pressButton('Ada has a new report');
 
-    expect(screen.getByRole('heading', { name: 'Ada’s week, 4–10 Jan' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Ada’s week 4–10 Jan' })).toBeOnTheScreen();
   });
 
   test('opens the replay of its game', async () => {

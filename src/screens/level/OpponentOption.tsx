@@ -17,7 +17,7 @@ interface OpponentOptionProps {
   onPress: () => void;
 }
 
-const PORTRAIT_HEIGHT = 68;
+const PORTRAIT_HEIGHT = 64;
 
 export function OpponentOption({ level, isSelected, onPress }: OpponentOptionProps): ReactElement {
   const { t } = useTranslation();
@@ -50,5 +50,5 @@ export function OpponentOption({ level, isSelected, onPress }: OpponentOptionPro
 }
 
 const styles = StyleSheet.create({
-  face: { padding: SPACING.sm, paddingLeft: SPACING.xs, borderWidth: 3 },
+  face: { padding: SPACING.sm, borderWidth: 3 },
 });

@@ -32,5 +32,5 @@ export function LegendItem({ piece, label }: LegendItemProps): ReactElement {
 const styles = StyleSheet.create({
   item: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   square: { borderRadius: SPACING.xs },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -24,7 +24,7 @@ interface TrendBarProps {
   isReportedWeek: boolean;
 }
 
-/** A bar grows by one point per percent. */
+/** The height at 0%; each percent adds one point. */
 const MIN_BAR_HEIGHT = 4;
 /** Keeps "100%" on one line in a quarter of the narrowest card. */
 const MAX_VALUE_FONT_SCALE = 1.6;

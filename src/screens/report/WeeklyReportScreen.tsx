@@ -7,22 +7,14 @@ import { formatWeekRange } from './formatWeekRange';
 import { ReportContent } from './ReportContent';
 import { WeekSelector } from './WeekSelector';
 
-/** A longer title would wrap in the middle of its dates. */
-const MAX_ONE_LINE_TITLE_LENGTH = 20;
-
 export function WeeklyReportScreen({ navigation }: ScreenProps<'WeeklyReport'>): ReactElement {
   const { t } = useTranslation();
   const { source, currentWeekStart, defaultWeekStart } = useReportSource();
   const [weekStart, setWeekStart] = useState(defaultWeekStart);
-  const titleValues = {
+  const title = t('parent.report.title', {
     nickname: source.profile.nickname,
     dates: formatWeekRange(weekStart, currentWeekStart),
-  };
-  const oneLineTitle = t('parent.report.title', titleValues);
-  const title =
-    oneLineTitle.length > MAX_ONE_LINE_TITLE_LENGTH
-      ? t('parent.report.twoLineTitle', titleValues)
-      : oneLineTitle;
+  });
   return (
     <ParentScreenLayout title={title} onBack={() => navigation.goBack()}>
       <WeekSelector
