@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createGameRecord, createStop } from '../../../dev/seed/builders';
-import { seedGameHistory } from '../../../dev/seed/gameHistory';
+import { seedLargeHistory } from '../../../dev/seed/largeHistory';
 import { createSampleFamilySeeds } from '../../../dev/seed/sampleFamily';
 import { seedGameRecord, seedProfile } from '../../../dev/seed/seedStorage';
 import { renderParentHub } from '../../../dev/testing/renderParentHub';
@@ -136,7 +136,9 @@ describe('Games', () => {
   });
 
   test('reads only the first rows of 5,000 games', async () => {
-    const { storage } = await renderParentHub([seedProfile(), seedGameHistory(5000)]);
+    const { storage } = await renderParentHub([
+      seedLargeHistory({ profileCount: 1, gameCount: 5000 }),
+    ]);
     const multiGet = jest.spyOn(storage, 'multiGet');
 
     await pressButton('Games');
