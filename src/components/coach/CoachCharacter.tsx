@@ -22,8 +22,9 @@ interface CoachCharacterProps {
 const ART_WIDTH = 280;
 const ART_HEIGHT = 300;
 const FRIEND_SIZE = 100;
+const ART_WIDTH_WITH_FRIEND = 316;
 /** Leaves the friend clear of the widest capes. */
-const ART_WIDTH_WITH_FRIEND = 362;
+const ART_WIDTH_WITH_CAPE_AND_FRIEND = 356;
 
 /** Draws the coach from layers. He breathes, blinks, and moves his mouth while `isSpeaking`. */
 export const CoachCharacter = memo(function CoachCharacter({
@@ -45,7 +46,8 @@ export const CoachCharacter = memo(function CoachCharacter({
   const Friend = outfit?.friend ? FRIEND_ART[outfit.friend] : null;
   const cape = outfit?.cape ? CAPE_ART[outfit.cape] : null;
 
-  const totalWidth = Friend ? ART_WIDTH_WITH_FRIEND : ART_WIDTH;
+  const widthWithFriend = cape ? ART_WIDTH_WITH_CAPE_AND_FRIEND : ART_WIDTH_WITH_FRIEND;
+  const totalWidth = Friend ? widthWithFriend : ART_WIDTH;
   const scale = Math.max(0, Math.min(maxHeight / ART_HEIGHT, maxWidth / totalWidth));
   const size = { width: ART_WIDTH * scale, height: ART_HEIGHT * scale };
   const layer = { ...size, style: styles.layer };

@@ -46,7 +46,7 @@ export function ParentScreenLayout({
             variant='heading'
             align='center'
             maxFontSizeMultiplier={1.3}
-            style={styles.fill}
+            style={styles.title}
           >
             {title}
           </Text>
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.screenMargin,
   },
+  title: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
   headerSide: { width: SIZE.adultTarget },
   column: {
     width: '100%',
