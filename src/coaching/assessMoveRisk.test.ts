@@ -62,6 +62,12 @@ describe('mateThreat', () => {
     });
   });
 
+  test('asks for the new square of a king that has moved', async () => {
+    const risk = await assessMoveRisk(engine, '3r2k1/5ppp/8/8/8/7R/5PPP/5K2 w - - 0 1', 'f1g1');
+
+    expect(risk).toMatchObject({ kind: 'mateThreat', answerSquares: ['g1'] });
+  });
+
   test('takes precedence over a hanging piece', async () => {
     const risk = await assessMoveRisk(engine, '3r2k1/5ppp/1p6/8/8/8/5PPP/R5K1 w - - 0 1', 'a1a5');
 

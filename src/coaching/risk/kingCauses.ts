@@ -3,33 +3,27 @@ import { isMatingMove } from '../../engine/legalMoves';
 import { getSquareName } from '../../engine/notation';
 import type { Position } from '../../engine/Position';
 import { countPliesToMate } from '../../engine/scores';
-import type { SquarePair } from '../../types/chess';
 import type { StopKind } from '../../types/game';
 import { getSquarePair } from './captures';
 import type { MoveAnalysis, VisibleCause } from './MoveAnalysis';
 import { VISIBLE_PLY_COUNT } from './thresholds';
 
-/** The answer is the king of the side to move in `position`. Returns null when it has none. */
-function createKingCause(
-  kind: StopKind,
-  position: Position,
-  attacks: SquarePair[],
-): VisibleCause | null {
-  const { kingSquare } = position.board.sides[position.sideToMove];
+/** The answer is the king of `color`. Returns null when `position` has none. */
+function createKingCause(kind: StopKind, position: Position, color: number): VisibleCause | null {
+  const { kingSquare } = position.board.sides[color];
   return kingSquare === NO_SQUARE
     ? null
-    : { kind, answerSquares: [getSquareName(kingSquare)], attacks };
+    : { kind, answerSquares: [getSquareName(kingSquare)], attacks: [] };
 }
 
-export function findMateThreat({
-  positionBefore,
-  replyVariation,
-  moveScoreCp,
-}: MoveAnalysis): VisibleCause | null {
+export function findMateThreat(analysis: MoveAnalysis): VisibleCause | null {
+  const { positionBefore, positionAfter, replyVariation, moveScoreCp } = analysis;
   const pliesAfterMove = countPliesToMate(-moveScoreCp) - 1;
-  return pliesAfterMove <= VISIBLE_PLY_COUNT
-    ? createKingCause('mateThreat', positionBefore, [getSquarePair(replyVariation[0])])
-    : null;
+  if (pliesAfterMove > VISIBLE_PLY_COUNT) {
+    return null;
+  }
+  const cause = createKingCause('mateThreat', positionAfter, positionBefore.sideToMove);
+  return cause && { ...cause, attacks: [getSquarePair(replyVariation[0])] };
 }
 
 export function findMissedMate({
@@ -38,11 +32,11 @@ export function findMissedMate({
   bestVariation,
 }: MoveAnalysis): VisibleCause | null {
   return isMatingMove(positionBefore, bestVariation[0])
-    ? createKingCause('missedMate', positionAfter, [])
+    ? createKingCause('missedMate', positionAfter, positionAfter.sideToMove)
     : null;
 }
 
 /** The opponent must have no move in `positionAfter`. */
 export function findStalemate({ positionAfter }: MoveAnalysis): VisibleCause | null {
-  return createKingCause('stalemate', positionAfter, []);
+  return createKingCause('stalemate', positionAfter, positionAfter.sideToMove);
 }
