@@ -1,6 +1,7 @@
 import { parsePlacement, setSideToMove } from '../../chess/fen';
 import { getLegalDestinations } from '../../chess/rules';
 import { formatUciMove, parseUciMove } from '../../chess/uci';
+import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { Square, UciMove } from '../../types/chess';
 import type { CollectTask, MoveTask, TapTask } from '../../types/lesson';
 import { findRefutation } from './findRefutation';
@@ -19,7 +20,11 @@ import {
 /** Any route to a star is correct, so only this many moves in a row without one count as a miss. */
 const MAX_MOVES_WITHOUT_STAR = 6;
 
-export function recordMiss(state: LessonProgress): LessonState {
+/** `reasonLineIds` are spoken before the hint or the reveal. */
+export function recordMiss(
+  state: LessonProgress,
+  reasonLineIds: readonly SpeechLineId[] = [],
+): LessonState {
   const step = getCurrentStep(state);
   const missCount = state.missCount + 1;
   const revealLineId = step.kind === 'tap' ? 'lesson.reveal.tap' : 'lesson.reveal.move';
@@ -29,7 +34,10 @@ export function recordMiss(state: LessonProgress): LessonState {
     missCount,
     hintCount: state.hintCount + Number(missCount === HINT_MISS_COUNT),
     revealCount: state.revealCount + Number(missCount === REVEAL_MISS_COUNT),
-    lineIds: [missCount === HINT_MISS_COUNT ? `lesson.${step.id}.hint` : revealLineId],
+    lineIds: [
+      ...reasonLineIds,
+      missCount === HINT_MISS_COUNT ? `lesson.${step.id}.hint` : revealLineId,
+    ],
   };
 }
 
@@ -44,7 +52,7 @@ export function completeStep(
 
 function playMistake(state: LessonProgress, move: UciMove): LessonState {
   const position = applyLessonMove(state.position, move);
-  const refutation = findRefutation(position.fen);
+  const refutation = findRefutation(state.position.fen, move);
   return {
     ...state,
     phase: 'playingMistake',
@@ -127,8 +135,7 @@ export function handleAnswer(state: LessonState, event: LessonEvent): LessonStat
     return handleTargetTap(state, step, event.square);
   }
   if (event.type === 'illegalMoveAttempted') {
-    const nextState = recordMiss(state);
-    return { ...nextState, lineIds: [event.reasonLineId, ...nextState.lineIds] };
+    return recordMiss(state, [event.reasonLineId]);
   }
   return state;
 }

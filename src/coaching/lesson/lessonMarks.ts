@@ -1,11 +1,16 @@
-import { findKingSquare, getSideToMove, parsePlacement } from '../../chess/fen';
+import { getSideToMove, parsePlacement } from '../../chess/fen';
 import { getKingRegion } from '../../chess/kingRegion';
 import { getOppositeColor, MATERIAL_VALUES } from '../../chess/pieces';
-import { getLegalDestinations, getPositionStatus, listAttackers } from '../../chess/rules';
-import { listAdjacentSquares } from '../../chess/squares';
+import {
+  findCheckedKing,
+  getLegalDestinations,
+  getPositionStatus,
+  listAttackers,
+} from '../../chess/rules';
 import { parseUciMove } from '../../chess/uci';
-import type { BoardArrow, BoardMarks } from '../../types/board';
-import type { Square, SquarePair } from '../../types/chess';
+import { getAttackMarks, getMateMarks } from '../../games/presenters/sharedMarks';
+import type { BoardMarks } from '../../types/board';
+import type { Square } from '../../types/chess';
 import { findRouteMove } from './findRouteMove';
 import {
   getCollectorSquare,
@@ -21,27 +26,16 @@ export interface LessonMarks extends BoardMarks {
   defaultSquare?: Square;
 }
 
-function createThreatArrow({ from, to }: SquarePair): BoardArrow {
-  return { from, to, kind: 'threat' };
-}
-
-/** Draws each check as an arrow, and crosses out the empty squares around a mated king. */
 function getCheckMarks(fen: string): LessonMarks {
-  const color = getSideToMove(fen);
-  const kingSquare = findKingSquare(fen, color);
+  const kingSquare = findCheckedKing(fen);
   if (!kingSquare) {
     return {};
   }
-  const placement = parsePlacement(fen);
-  const isMate = getPositionStatus(fen) === 'checkmate';
-  return {
-    arrows: listAttackers(fen, kingSquare, getOppositeColor(color)).map((from) =>
-      createThreatArrow({ from, to: kingSquare }),
-    ),
-    crossedSquares: isMate
-      ? listAdjacentSquares(kingSquare).filter((square) => !placement.has(square))
-      : [],
-  };
+  if (getPositionStatus(fen) === 'checkmate') {
+    return getMateMarks(fen);
+  }
+  const attackerSquares = listAttackers(fen, kingSquare, getOppositeColor(getSideToMove(fen)));
+  return getAttackMarks(attackerSquares.map((from) => ({ from, to: kingSquare })));
 }
 
 function getPositionMarks(state: LessonState): LessonMarks {
@@ -128,11 +122,7 @@ export function getLessonMarks(state: LessonState): LessonMarks {
   const marks = { ...getPositionMarks(state), ...getValueMarks(state) };
   const { answerAttacks } = getCurrentStep(state);
   if (state.phase === 'praising' && answerAttacks) {
-    return {
-      ...marks,
-      arrows: answerAttacks.map(createThreatArrow),
-      threatenedSquares: answerAttacks.map(({ to }) => to),
-    };
+    return { ...marks, ...getAttackMarks(answerAttacks) };
   }
   if (state.phase !== 'awaitingAnswer') {
     return marks;

@@ -1,3 +1,5 @@
+import { hasBareKing } from '../../chess/kingRegion';
+import { getPositionStatus } from '../../chess/rules';
 import { LESSONS } from '../../curriculum/lessons';
 import { calculateLessonStars } from '../../progress/stars';
 import type { LessonId, StarCount } from '../../types/adventure';
@@ -6,6 +8,7 @@ import {
   applyLessonMove,
   getCurrentStep,
   type LessonEvent,
+  type LessonPosition,
   type LessonProgress,
   type LessonState,
 } from './lessonState';
@@ -45,6 +48,12 @@ function startStep(
   return introMove ? { ...progress, phase: 'playingIntro', introMove } : askPrompt(progress);
 }
 
+function rewindMistake(state: LessonProgress, position: LessonPosition): LessonState {
+  const { fen } = state.position;
+  const isStalemate = hasBareKing(fen, 'b') && getPositionStatus(fen) === 'stalemate';
+  return recordMiss({ ...state, position }, isStalemate ? ['lesson.stalemate'] : []);
+}
+
 function advancePhase(state: LessonState): LessonState {
   switch (state.phase) {
     case 'playingIntro':
@@ -56,7 +65,7 @@ function advancePhase(state: LessonState): LessonState {
             position: applyLessonMove(state.position, state.refutation),
             refutation: null,
           }
-        : recordMiss({ ...state, position: state.positionBefore });
+        : rewindMistake(state, state.positionBefore);
     case 'playingFollowUp': {
       const [move, ...pendingMoves] = state.pendingMoves;
       return completeStep(

@@ -24,7 +24,7 @@ export interface LessonProgress {
   missCount: number;
   hintCount: number;
   revealCount: number;
-  /** A new array means that the lines are spoken again. */
+  /** The lines that the coach speaks next, or spoke last. */
   lineIds: readonly SpeechLineId[];
 }
 

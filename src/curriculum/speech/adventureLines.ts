@@ -45,7 +45,7 @@ export const ADVENTURE_LINES = {
   'closet.locked.miniGame.trick': 'This one is hiding in Trick School.',
   'closet.locked.miniGame.evenBetter': 'This one is hiding in the Even Better game.',
   'closet.locked.tier.1': 'Get three stars on one of its first puzzles!',
-  'closet.locked.tier.2': 'Get three stars on its second level!',
-  'closet.locked.tier.3': 'Get three stars on its third level!',
-  'closet.locked.tier.4': 'Get three stars on its very top level!',
+  'closet.locked.tier.2': 'Get three stars when its puzzles get trickier!',
+  'closet.locked.tier.3': 'Get three stars when its puzzles get really tricky!',
+  'closet.locked.tier.4': 'Get three stars on its trickiest puzzles of all!',
 };

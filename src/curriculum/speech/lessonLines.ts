@@ -18,6 +18,7 @@ export const LESSON_LINES = {
   ...SCRIPT_LINES,
   'lesson.watch': 'Watch this move!',
   'lesson.selectPiece': 'Tap one of your light pieces first. Which one will move?',
+  'lesson.stalemate': 'Oops, that was stalemate! He had no move left.',
   'lesson.nextAnswer': 'That is one! Where is the other?',
   'lesson.reveal.tap': 'Let’s do it together. Can you tap where I am pointing?',
   'lesson.reveal.move': 'Let’s do it together. Can you follow my arrow?',
