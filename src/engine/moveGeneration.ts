@@ -103,10 +103,14 @@ function addPieceCaptures({ board, sideToMove }: Position, list: MoveList): void
     let link = FIRST_RAY_LINKS[pieces[from] & TYPE_MASK][from];
     while (link) {
       const target = pieces[link.square];
-      if (target && capturableMask & (1 << target)) {
+      if (!target) {
+        link = link.nextIfEmpty;
+        continue;
+      }
+      if (capturableMask & (1 << target)) {
         list.addMove(encodeCapture(link.move, target & TYPE_MASK));
       }
-      link = target ? link.nextIfOccupied : link.nextIfEmpty;
+      link = link.nextIfOccupied;
     }
   }
 }
