@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_SPEECH_TEXT_LENGTH = 200;
+const MAX_SPEECH_TEXT_LENGTH = 200;
 
 /** `POST /v1/speak` answers with mp3. */
 export const speakRequestSchema = z.strictObject({

@@ -14,7 +14,7 @@ export interface ReplayPlan {
   highlightPly: number | null;
 }
 
-export type ReplayLines = readonly (SpeechLineId | SpeechLine)[];
+type ReplayLines = readonly (SpeechLineId | SpeechLine)[];
 
 export interface ReplayProgress {
   plan: ReplayPlan;
@@ -34,7 +34,7 @@ export interface ReplayProgress {
   cueIndex: number;
 }
 
-export type ReplayPhase =
+type ReplayPhase =
   | { phase: 'seeking'; startPlyCount: number }
   | { phase: 'announcingMistake' }
   | { phase: 'showingMistake' }
