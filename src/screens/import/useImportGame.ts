@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useLatestTask } from '../../hooks/useLatestTask';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useSystemDialog } from '../../hooks/useSystemDialog';
 import type { GameInput } from '../../services/GameInputServices';
@@ -42,43 +43,44 @@ export function useImportGame(): GameImport {
   const [state, setState] = useState<ImportState>({ phase: 'idle' });
   const [fieldText, setFieldText] = useState('');
   const [listedGameTexts, setListedGameTexts] = useState<string[] | null>(null);
-  const latestImport = useRef<Promise<ImportState>>(null);
+  const { startTask, cancelTask } = useLatestTask();
 
-  async function readAndImport(pendingInput: Promise<GameInput | null>): Promise<ImportState> {
-    const input = await pendingInput;
-    if (!input) {
-      return { phase: 'idle' };
-    }
-    if (input.kind === 'text' && input.text && input.text.length <= MAX_DISPLAYED_TEXT_LENGTH) {
-      setFieldText(input.text);
-    }
-    setState({ phase: 'loading' });
-    setListedGameTexts(null);
-    // Parsing blocks the JavaScript thread, so the loading state renders first.
-    await new Promise((resolve) => setTimeout(resolve));
-    return importGameInput(services, input);
-  }
-
-  const startImport = useStableCallback(async (pendingInput: Promise<GameInput | null>) => {
-    Keyboard.dismiss();
-    const currentImport = readAndImport(pendingInput).catch(() => createFailure('unreadableInput'));
-    latestImport.current = currentImport;
-    const nextState = await currentImport;
-    if (latestImport.current === currentImport) {
+  function showState(nextState: ImportState, signal: AbortSignal): void {
+    if (!signal.aborted) {
       setState(nextState);
       setListedGameTexts(nextState.phase === 'choosingGame' ? nextState.gameTexts : null);
     }
+  }
+
+  async function importInput(input: GameInput, signal: AbortSignal): Promise<void> {
+    if (input.kind === 'text' && input.text && input.text.length <= MAX_DISPLAYED_TEXT_LENGTH) {
+      setFieldText(input.text);
+    }
+    showState({ phase: 'loading' }, signal);
+    // Parsing blocks the JavaScript thread, so the loading state renders first.
+    await new Promise((resolve) => setTimeout(resolve));
+    showState(await importGameInput(services, input), signal);
+  }
+
+  /** `pendingInput` resolves to null when the user cancels a picker. */
+  const startImport = useStableCallback((pendingInput: Promise<GameInput | null>) => {
+    const signal = startTask();
+    Keyboard.dismiss();
+    showState({ phase: 'idle' }, signal);
+    pendingInput
+      .then((input) => input && importInput(input, signal))
+      .catch(() => showState(createFailure('unreadableInput'), signal));
   });
 
   useEffect(() => {
     if (pendingShare && isScreenActive) {
       dispatch(shareConsumed());
-      void startImport(Promise.resolve(pendingShare));
+      startImport(Promise.resolve(pendingShare));
     }
   }, [pendingShare, isScreenActive, dispatch, startImport]);
 
   function resetState(): void {
-    latestImport.current = null;
+    cancelTask();
     setState({ phase: 'idle' });
   }
 

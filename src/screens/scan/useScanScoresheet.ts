@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { ScanResponse } from '../../../contract/scan';
 import { useServices } from '../../context/ServicesContext';
+import { useLatestTask } from '../../hooks/useLatestTask';
 import type { Photo } from '../../services/GameInputServices';
 import type { SaveOutcome } from '../../store/saveExternalGame';
 
@@ -33,7 +34,7 @@ interface ScoresheetScan {
 export function useScanScoresheet(): ScoresheetScan {
   const { api, files, photos } = useServices();
   const [state, setState] = useState<ScanState>({ phase: 'capturing' });
-  const scanController = useRef<AbortController>(null);
+  const { startTask, cancelTask } = useLatestTask();
 
   async function uploadPhoto(uri: string, onPrepared: () => void): Promise<ScanState> {
     const shrunkPhoto = await photos.shrinkPhoto(uri);
@@ -52,9 +53,7 @@ export function useScanScoresheet(): ScoresheetScan {
   }
 
   function scanPhoto(uri: string): void {
-    scanController.current?.abort();
-    scanController.current = new AbortController();
-    const { signal } = scanController.current;
+    const signal = startTask();
     const updateState = (nextState: ScanState): void => {
       if (!signal.aborted) {
         setState(nextState);
@@ -72,7 +71,7 @@ export function useScanScoresheet(): ScoresheetScan {
     reportPickerFailure: () => setState({ phase: 'failed', uri: null, reason: 'unreadablePhoto' }),
     showSavedGame: (outcome) => setState({ phase: 'saved', outcome }),
     restartScan: () => {
-      scanController.current?.abort();
+      cancelTask();
       setState({ phase: 'capturing' });
     },
   };
