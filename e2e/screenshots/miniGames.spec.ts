@@ -28,6 +28,12 @@ import { captureScreen, getButton, getSquare, openApp } from '../appPage';
 /** Longer than the timeout of any spoken line. */
 const SKIP_DURATION_MS = 15_000;
 const REPLY_DURATION_MS = 1500;
+/** The middle tiers add several badges, and a good move that wins berries. */
+const CAPTURED_TIERS = [
+  ...PUZZLE_TYPES.flatMap((type) => [[type, 1] as const, [type, 4] as const]),
+  ['opening', 2],
+  ['evenBetter', 3],
+] as const;
 
 function getCaption(page: Page, { cue, promptLineIds }: PuzzleState) {
   return page.getByText(SPEECH_LINE_TEXTS[cue.lineIds[0] ?? promptLineIds[0]], { exact: true });
@@ -101,19 +107,12 @@ async function openMenu(page: Page, seeds: readonly Seed[] = []) {
   await expect(getButton(page, 'Rescue')).toBeVisible();
 }
 
-for (const tier of [1, 4] as const) {
-  for (const type of PUZZLE_TYPES) {
-    test(`captures ${type} at tier ${tier}`, async ({ page }) => {
-      const [puzzle] = listTierPuzzles(type, tier);
-      await openMenu(page, [seedMiniGameTier(tier)]);
-      await capturePuzzle(
-        page,
-        `mini-game-${type}-tier${tier}`,
-        puzzle,
-        getIncorrectAnswer(puzzle),
-      );
-    });
-  }
+for (const [type, tier] of CAPTURED_TIERS) {
+  test(`captures ${type} at tier ${tier}`, async ({ page }) => {
+    const [puzzle] = listTierPuzzles(type, tier);
+    await openMenu(page, [seedMiniGameTier(tier)]);
+    await capturePuzzle(page, `mini-game-${type}-tier${tier}`, puzzle, getIncorrectAnswer(puzzle));
+  });
 }
 
 test('captures the first visit and the first reward', async ({ page }) => {

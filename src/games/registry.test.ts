@@ -124,6 +124,22 @@ describe('Openings', () => {
     expect(getBanner(state)).toMatchObject({ badges: [{ isDone: true }, { isDone: false }] });
   });
 
+  test.each([
+    { defenses: ['b1c3', 'd2d3'], expectedLineId: 'opening.question.threat' },
+    { defenses: ['b1c3'], expectedLineId: 'opening.question.threatAndTask' },
+  ])('asks $expectedLineId when $defenses meet a threat', ({ defenses, expectedLineId }) => {
+    const fen = 'rnbqkb1r/pppppppp/5n2/8/4P3/8/PPPP1PPP/RNBQKBNR w KQkq - 1 2';
+
+    const state = playAnswers({
+      ...OPENING_EXAMPLE,
+      fen,
+      solution: ['b1c3'],
+      variations: defenses,
+    });
+
+    expect(state.cue.lineIds).toEqual([expectedLineId]);
+  });
+
   test('pulses an empty badge as its hint', () => {
     const state = playAnswers(OPENING_EXAMPLE, ['a2a4']);
 

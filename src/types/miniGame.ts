@@ -38,6 +38,13 @@ export interface PuzzleCue {
   pose?: CoachPose;
 }
 
+/** A cue that precedes the question. */
+export interface PuzzleIntro extends PuzzleCue {
+  /** Played slowly from the puzzle's `fen` once the lines have ended. */
+  move?: UciMove;
+  marksAfterMove?: PuzzleMarks;
+}
+
 export interface TaskBadge {
   task: OpeningTask;
   isDone: boolean;
@@ -53,11 +60,11 @@ export type BannerContent =
 /** Everything that distinguishes one mini game from another, apart from its answer checker. */
 export interface MiniGame<GamePuzzle extends PlayablePuzzle> {
   tileTone: 'blue' | 'teal' | 'yellow' | 'pink' | 'green' | 'orange' | 'purple' | 'surface';
-  /** Precedes the question. `move` is then played slowly from `puzzle.fen`. */
-  getIntro?: (puzzle: GamePuzzle) => PuzzleCue & { move?: UciMove };
+  getIntro?: (puzzle: GamePuzzle) => PuzzleIntro | undefined;
   getQuestion: (puzzle: GamePuzzle, position: PuzzlePosition) => PuzzleCue;
   /** Its marks are drawn together with those of the question. */
   getHint: (puzzle: GamePuzzle, position: PuzzlePosition) => PuzzleCue;
+  /** The last line is the praise. Earlier lines state the outcome, and follow a reveal too. */
   getPraise: (puzzle: GamePuzzle, position: PuzzlePosition, variantIndex: number) => PuzzleCue;
   /** Drawn in every phase. `boardFen` differs from `position.fen` while a move is played out. */
   getBaseMarks?: (puzzle: GamePuzzle, position: PuzzlePosition, boardFen: string) => PuzzleMarks;

@@ -64,7 +64,7 @@ test.each([
 test('praises the effort rather than the discovery after a reveal', () => {
   const state = playAnswers(MATE_HUNT_EXAMPLE, ['h2e2', 'h2h3', 'h2h8']);
 
-  expect(state.cue.lineIds).toEqual(['puzzle.solvedAfterReveal.1']);
+  expect(state.cue.lineIds).toEqual(['puzzle.checkmate', 'puzzle.solvedAfterReveal.1']);
 });
 
 test('keeps earlier correct moves when it rewinds a miss', () => {

@@ -35,7 +35,7 @@ export function createPuzzleState({
     promptLineIds: [],
   };
   const state: PuzzleState = intro
-    ? { ...progress, phase: 'announcingIntro', introMove: intro.move ?? null }
+    ? { ...progress, phase: 'announcingIntro', intro }
     : askForAnswer(progress, 'none');
   return { ...state, cue: { ...state.cue, lineIds: [...leadingLineIds, ...state.cue.lineIds] } };
 }
@@ -84,8 +84,11 @@ function handleMove(state: PuzzleState, move: UciMove): PuzzleState {
 function endPhase(state: PuzzleState): PuzzleState {
   switch (state.phase) {
     case 'announcingIntro':
-      return state.introMove
-        ? { ...playBoardMove(state, state.introMove), phase: 'playingIntro' }
+      return state.intro.move
+        ? {
+            ...playBoardMove(state, state.intro.move, state.intro.marksAfterMove),
+            phase: 'playingIntro',
+          }
         : askForAnswer(state, 'none');
     case 'playingIntro':
       return askForAnswer(state, 'none');

@@ -1,7 +1,7 @@
 import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { StarCount } from '../../types/adventure';
 import type { Square, SquarePair, UciMove } from '../../types/chess';
-import type { PlayablePuzzle, PuzzleCue, ReviewPuzzle } from '../../types/miniGame';
+import type { PlayablePuzzle, PuzzleCue, PuzzleIntro, ReviewPuzzle } from '../../types/miniGame';
 import type { AnswerResult, MissReason, PuzzlePosition } from '../../types/puzzle';
 
 export type HelpLevel = 'none' | 'hint' | 'reveal';
@@ -31,7 +31,7 @@ export interface PuzzleProgress {
 
 export type PuzzleState = PuzzleProgress &
   (
-    | { phase: 'announcingIntro'; introMove: UciMove | null }
+    | { phase: 'announcingIntro'; intro: PuzzleIntro }
     | { phase: 'playingIntro' }
     | { phase: 'awaitingAnswer' }
     /** Only in My Puzzles, whose moves the engine judges outside the reducer. */

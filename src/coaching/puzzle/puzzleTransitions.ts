@@ -22,9 +22,13 @@ function replaceMarks(state: PuzzleProgress, marks?: PuzzleMarks): PuzzleProgres
   return { ...state, cue: { ...state.cue, marks } };
 }
 
-export function playBoardMove(state: PuzzleProgress, move: UciMove): PuzzleProgress {
+export function playBoardMove(
+  state: PuzzleProgress,
+  move: UciMove,
+  marks?: PuzzleMarks,
+): PuzzleProgress {
   const { from, to, fenAfter } = applyMove(state.board.fen, move);
-  return { ...replaceMarks(state), board: { fen: fenAfter, lastMove: { from, to } } };
+  return { ...replaceMarks(state, marks), board: { fen: fenAfter, lastMove: { from, to } } };
 }
 
 /** Rewinds whatever the board shows beyond `state.position`. */
@@ -99,7 +103,7 @@ function praiseSolution(state: PuzzleProgress): PuzzleState {
   const lineIds =
     missCount < MISSES_BEFORE_REVEAL
       ? praise.lineIds
-      : [pickLineVariant('puzzle.solvedAfterReveal', variantIndex)];
+      : [...praise.lineIds.slice(0, -1), pickLineVariant('puzzle.solvedAfterReveal', variantIndex)];
   return {
     ...startCue(state, { lineIds, marks: praise.marks, pose: 'cheering' }),
     phase: 'solved',

@@ -69,7 +69,7 @@ export const CATCH_KING_GAME: MiniGame<CatchKingPuzzle> = {
 
   getPraise(_puzzle, { fen }, variantIndex) {
     return {
-      lineIds: [pickLineVariant('catchKing.praise', variantIndex)],
+      lineIds: ['puzzle.checkmate', pickLineVariant('catchKing.praise', variantIndex)],
       marks: { ...getMateMarks(fen), fences: [] },
     };
   },

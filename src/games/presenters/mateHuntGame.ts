@@ -42,7 +42,7 @@ export const MATE_HUNT_GAME: MiniGame<MateHuntPuzzle> = {
 
   getPraise(_puzzle, { fen }, variantIndex) {
     return {
-      lineIds: [pickLineVariant('mateHunt.praise', variantIndex)],
+      lineIds: ['puzzle.checkmate', pickLineVariant('mateHunt.praise', variantIndex)],
       marks: getMateMarks(fen),
     };
   },

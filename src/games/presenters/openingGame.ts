@@ -2,8 +2,10 @@ import { setSideToMove } from '../../chess/fen';
 import { parseUciMove } from '../../chess/uci';
 import { findEndangeredSquares } from '../../coaching/findEndangeredSquares';
 import { pickLineVariant, type SpeechLineId } from '../../curriculum/speechLines';
+import type { Square, UciMove } from '../../types/chess';
 import type { MiniGame, TaskBadge } from '../../types/miniGame';
 import type { OpeningPuzzle, OpeningTask, PuzzlePosition } from '../../types/puzzle';
+import { listContinuations } from '../answers/variations';
 import { listOpenTasks, listUndevelopedPieces, removeCompletedTask } from '../opening';
 import { findCorrectMove, getChildColor } from '../puzzleRules';
 
@@ -11,26 +13,41 @@ function countTask(tasks: readonly OpeningTask[], task: OpeningTask): number {
   return tasks.filter((candidate) => candidate === task).length;
 }
 
-/** Returns the task of the next correct move, or undefined when that move only meets a threat. */
-function findNextTask(puzzle: OpeningPuzzle, position: PuzzlePosition): OpeningTask | undefined {
+/** Returns the open task that `move` performs, or undefined when it performs none. */
+function findTask(
+  puzzle: OpeningPuzzle,
+  position: PuzzlePosition,
+  move: UciMove,
+): OpeningTask | undefined {
   const openTasks = listOpenTasks(puzzle, position);
-  const laterTasks = removeCompletedTask(
-    openTasks,
-    position.fen,
-    findCorrectMove(puzzle, position),
-  );
+  const laterTasks = removeCompletedTask(openTasks, position.fen, move);
   return openTasks.find((task) => countTask(laterTasks, task) < countTask(openTasks, task));
 }
 
 function getQuestionLineId(puzzle: OpeningPuzzle, position: PuzzlePosition): SpeechLineId {
-  const nextTask = findNextTask(puzzle, position);
-  if (!nextTask || findEndangeredSquares(position.fen, getChildColor(puzzle)).length > 0) {
+  // A correct move without a task can only be one that meets a threat.
+  if (listContinuations(puzzle, position).some(([move]) => !findTask(puzzle, position, move))) {
     return 'opening.question.threat';
   }
-  if (listOpenTasks(puzzle, position).length === 1) {
-    return `opening.question.${nextTask}`;
+  if (findEndangeredSquares(position.fen, getChildColor(puzzle)).length > 0) {
+    return 'opening.question.threatAndTask';
+  }
+  const openTasks = listOpenTasks(puzzle, position);
+  if (openTasks.length === 1) {
+    return `opening.question.${openTasks[0]}`;
   }
   return position.turns.length === 0 ? 'opening.question.first' : 'opening.question.next';
+}
+
+function listSleepingSquares(
+  puzzle: OpeningPuzzle,
+  position: PuzzlePosition,
+  boardFen: string,
+): Square[] {
+  const openTasks = listOpenTasks(puzzle, position);
+  return listUndevelopedPieces(setSideToMove(boardFen, getChildColor(puzzle)))
+    .filter(({ task }) => openTasks.includes(task))
+    .map(({ square }) => square);
 }
 
 /** Of two badges for the same task, the first fills first. */
@@ -44,15 +61,23 @@ function listBadges(tasks: readonly OpeningTask[], openTasks: readonly OpeningTa
 export const OPENING_GAME: MiniGame<OpeningPuzzle> = {
   tileTone: 'pink',
 
+  getIntro(puzzle) {
+    return getChildColor(puzzle) === 'b' ? { lineIds: ['opening.intro.black'] } : undefined;
+  },
+
   getQuestion(puzzle, position) {
-    return { lineIds: [getQuestionLineId(puzzle, position)] };
+    return {
+      lineIds: [getQuestionLineId(puzzle, position)],
+      marks: { highlightedSquares: listSleepingSquares(puzzle, position, position.fen) },
+    };
   },
 
   getHint(puzzle, position) {
-    const pulsingTask = findNextTask(puzzle, position);
+    const move = findCorrectMove(puzzle, position);
+    const pulsingTask = findTask(puzzle, position, move);
     return {
       lineIds: [`opening.hint.${pulsingTask ?? 'threat'}`],
-      marks: { pulsingTask, glowSquares: [parseUciMove(findCorrectMove(puzzle, position)).from] },
+      marks: { pulsingTask, glowSquares: [parseUciMove(move).from], highlightedSquares: [] },
     };
   },
 
@@ -64,11 +89,7 @@ export const OPENING_GAME: MiniGame<OpeningPuzzle> = {
   },
 
   getBaseMarks(puzzle, position, boardFen) {
-    const openTasks = listOpenTasks(puzzle, position);
-    const sleepingSquares = listUndevelopedPieces(setSideToMove(boardFen, getChildColor(puzzle)))
-      .filter(({ task }) => openTasks.includes(task))
-      .map(({ square }) => square);
-    return { sleepingSquares };
+    return { sleepingSquares: listSleepingSquares(puzzle, position, boardFen) };
   },
 
   getBanner(puzzle, position) {

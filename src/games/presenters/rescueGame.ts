@@ -14,6 +14,11 @@ function getMoveQuestionLineId({ fen, motif }: RescuePuzzle): SpeechLineId {
   return motif === 'escape' ? 'rescue.question.escape' : 'rescue.question.save';
 }
 
+/** A king has no legal but unsafe squares, so his hint cannot mention crosses. */
+function getMoveHintLineId({ fen, motif }: RescuePuzzle): SpeechLineId {
+  return motif === 'escape' && findCheckedKing(fen) ? 'rescue.hint.king' : `rescue.hint.${motif}`;
+}
+
 function listUnsafeDestinations({
   fen,
   answerSquares: [from],
@@ -43,7 +48,7 @@ export const RESCUE_GAME: MiniGame<RescuePuzzle> = {
       return { lineIds: ['rescue.hint.tap'], marks: { highlightedSquares, arrows } };
     }
     return {
-      lineIds: [`rescue.hint.${puzzle.motif}`],
+      lineIds: [getMoveHintLineId(puzzle)],
       marks: { highlightedSquares, crossedSquares: listUnsafeDestinations(puzzle) },
     };
   },

@@ -1,17 +1,38 @@
+import { getSideToMove } from '../../chess/fen';
+import { applyMove, listAttackers } from '../../chess/rules';
 import { parseUciMove } from '../../chess/uci';
 import { pickLineVariant } from '../../curriculum/speechLines';
 import type { StopKind } from '../../types/game';
-import type { MiniGame, ReviewPuzzle } from '../../types/miniGame';
+import type { MiniGame, PuzzleMarks, ReviewPuzzle } from '../../types/miniGame';
+import { getAttackMarks } from './sharedMarks';
 
 function isOmission(kind: StopKind): kind is 'missedCapture' | 'missedMate' {
   return kind === 'missedCapture' || kind === 'missedMate';
 }
 
+/** An omission gets no marks, because they would give the answer away. */
+function getMistakeMarks({ kind, fen, attemptedMove, answerSquares }: ReviewPuzzle): PuzzleMarks {
+  if (kind !== 'hangingPiece') {
+    return { glowSquares: isOmission(kind) ? [] : answerSquares };
+  }
+  const { fenAfter } = applyMove(fen, attemptedMove);
+  const [to] = answerSquares;
+  return getAttackMarks(
+    listAttackers(fenAfter, to, getSideToMove(fenAfter)).map((from) => ({ from, to })),
+  );
+}
+
 export const REVIEW_GAME: MiniGame<ReviewPuzzle> = {
   tileTone: 'surface',
 
-  getIntro({ attemptedMove: move }) {
-    return { lineIds: ['review.intro'], marks: { ringSquares: [parseUciMove(move).from] }, move };
+  getIntro(puzzle) {
+    const move = puzzle.attemptedMove;
+    return {
+      lineIds: ['review.intro'],
+      marks: { ringSquares: [parseUciMove(move).from] },
+      move,
+      marksAfterMove: getMistakeMarks(puzzle),
+    };
   },
 
   getQuestion({ kind, attemptedMove }) {

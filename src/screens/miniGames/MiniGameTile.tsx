@@ -16,20 +16,33 @@ import type { MenuEntry } from './useMiniGameMenu';
 
 interface MiniGameTileProps {
   entry: MenuEntry;
-  /** The size of one grid cell. */
   cellSize: { width: number; height: number };
-  /** A wide tile spans two cells and has its name beside the picture. */
+  /** A wide tile spans two cells. */
   isWide: boolean;
   hasPointer: boolean;
   onPress: () => void;
 }
 
-/** The tile's edge and padding, and for a narrow tile also its name. */
-const WIDE_INSET = 22;
-const NARROW_INSET = 44;
-const MAX_ART_WIDTH_RATIO = 0.7;
+/** The stars and the name stand beside the picture, below it, or one of each. */
+type TileShape = 'wide' | 'tall' | 'compact';
+
+const MIN_TALL_HEIGHT = 260;
+/** The height that the picture leaves for the rest of the tile, and its largest share of the width. */
+const ART_LIMITS: Record<TileShape, { reservedHeight: number; widthRatio: number }> = {
+  wide: { reservedHeight: 22, widthRatio: 0.48 },
+  tall: { reservedHeight: 112, widthRatio: 0.86 },
+  compact: { reservedHeight: 44, widthRatio: 0.7 },
+};
 const STAR_RATIO = 0.27;
+const MAX_STAR_SIZE = 40;
 const POINTER_SIZE = 60;
+
+function chooseShape(isWide: boolean, height: number): TileShape {
+  if (isWide) {
+    return 'wide';
+  }
+  return height >= MIN_TALL_HEIGHT ? 'tall' : 'compact';
+}
 
 export function MiniGameTile({
   entry,
@@ -40,18 +53,16 @@ export function MiniGameTile({
 }: MiniGameTileProps): ReactElement {
   const { t } = useTranslation();
   const pulse = useAnimation('pulse');
-  const name = t(`miniGames.names.${entry.type}`);
+  const { height } = cellSize;
+  const width = isWide ? 2 * cellSize.width + SPACING.tileGap : cellSize.width;
+  const shape = chooseShape(isWide, height);
+  const isCompact = shape === 'compact';
+  const { reservedHeight, widthRatio } = ART_LIMITS[shape];
+  const artSize = Math.min(height - reservedHeight, width * widthRatio);
   const Art = entry.type === 'review' ? ReviewArt : MINI_GAME_ART[entry.type];
-  const artSize = isWide
-    ? Math.min(cellSize.height - WIDE_INSET, cellSize.width)
-    : Math.min(cellSize.height - NARROW_INSET, cellSize.width * MAX_ART_WIDTH_RATIO);
+  const name = t(`miniGames.names.${entry.type}`);
   const nameText = (
-    <Text
-      variant={isWide ? 'heading' : 'button'}
-      align='center'
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.1}
-    >
+    <Text variant={isCompact ? 'button' : 'heading'} numberOfLines={1} maxFontSizeMultiplier={1.1}>
       {name}
     </Text>
   );
@@ -65,27 +76,24 @@ export function MiniGameTile({
       }
       tone={getMiniGame(entry.type).tileTone}
       onPress={onPress}
-      style={{
-        height: cellSize.height,
-        width: isWide ? 2 * cellSize.width + SPACING.tileGap : cellSize.width,
-      }}
+      style={{ width, height }}
     >
-      <View style={[styles.row, isWide && styles.wideRow]}>
+      <View style={styles[shape]}>
         <Art width={artSize} height={artSize} />
-        <View style={styles.status}>
+        <View style={styles.details}>
           {entry.type === 'review' ? (
             <ReviewStatus dueCount={entry.dueCount} isComplete={entry.isComplete} />
           ) : (
             <StarRow
               starCount={entry.bestStars}
-              starSize={artSize * STAR_RATIO}
-              direction={isWide ? 'row' : 'column'}
+              starSize={Math.min(artSize * STAR_RATIO, MAX_STAR_SIZE)}
+              direction={isCompact ? 'column' : 'row'}
             />
           )}
-          {isWide && nameText}
+          {!isCompact && nameText}
         </View>
       </View>
-      {!isWide && nameText}
+      {isCompact && nameText}
       {hasPointer && (
         <Animated.View style={[styles.pointer, pulse]}>
           <PointingHand width={POINTER_SIZE} height={POINTER_SIZE} />
@@ -96,8 +104,9 @@ export function MiniGameTile({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  wideRow: { gap: SPACING.xl },
-  status: { alignItems: 'center', gap: SPACING.sm },
+  wide: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  tall: { alignItems: 'center', gap: SPACING.xs },
+  compact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  details: { alignItems: 'center', gap: SPACING.xs },
   pointer: { position: 'absolute', right: 0, bottom: -SPACING.sm },
 });

@@ -18,6 +18,7 @@ export function PuzzleBoard({ size, state, narration, sendEvent }: PuzzleBoardPr
   const { puzzle, phase } = state;
   const marks = useMemo(() => getPuzzleMarks(state), [state]);
   const answerMode = puzzle.type === 'checkStop' ? 'tap' : 'move';
+  const isRescueTapExpected = puzzle.type === 'rescue' && state.position.foundSquares.length === 0;
   const tapSquare = (square: Square): void => sendEvent({ type: 'squareTapped', square });
   return (
     <PlayableBoard
@@ -30,7 +31,9 @@ export function PuzzleBoard({ size, state, narration, sendEvent }: PuzzleBoardPr
       inputMode={phase === 'awaitingAnswer' ? answerMode : 'none'}
       onMove={(move) => sendEvent({ type: 'movePlayed', move })}
       onSquareTap={tapSquare}
-      onTargetTap={tapSquare}
+      onTargetTap={
+        isRescueTapExpected ? tapSquare : () => narration.playLines(['puzzle.selectPiece'])
+      }
       onSelect={tapSquare}
       onSpeak={narration.playLines}
     >
