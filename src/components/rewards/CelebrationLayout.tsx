@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import type { Narration } from '../../hooks/useNarration';
 import { useSafeAreaSize } from '../../hooks/useSafeAreaSize';
 import type { StarCount } from '../../types/adventure';
@@ -35,6 +36,7 @@ export function CelebrationLayout({
   children,
 }: CelebrationLayoutProps): ReactElement {
   const { isLandscape } = useSafeAreaSize();
+  const isScreenActive = useIsScreenActive();
   return (
     <ChildScreenLayout
       narration={narration}
@@ -42,7 +44,7 @@ export function CelebrationLayout({
       background={
         <>
           <Scenery source={scenery} />
-          <Confetti />
+          {isScreenActive && <Confetti />}
         </>
       }
     >
