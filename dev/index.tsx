@@ -15,9 +15,12 @@ function getApiBaseUrl(bundlerHostname: string): string {
 }
 
 function createPhoneServices(): Services {
-  return createDeviceServices(
-    getApiBaseUrl(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname),
-  );
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  return {
+    ...createDeviceServices(getApiBaseUrl(hostname)),
+    // Expo Go has no share extension, and on iOS expo-sharing throws without one.
+    subscribeToShares: () => () => undefined,
+  };
 }
 
 function createBrowserServices(): Services {

@@ -1,20 +1,31 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioPlayer,
+  type AudioSource,
+} from 'expo-audio';
 import captureSound from '../assets/sounds/capture.mp3';
 import moveSound from '../assets/sounds/move.mp3';
 import starSound from '../assets/sounds/star.mp3';
 import stopSound from '../assets/sounds/stop.mp3';
 import { VOICE_RECORDINGS } from '../assets/voice/recordings';
 import type { AudioOutput, FeedbackKind } from '../services/AudioOutput';
+import { ignoreError } from './ignoreError';
+
+/** By default iOS ends the audio session after each sound, which can cut a line that is still loading. */
+function createSessionPlayer(source: AudioSource): AudioPlayer {
+  return createAudioPlayer(source, { keepAudioSessionActive: true });
+}
 
 export function createAudioOutput(): AudioOutput {
   // Without playsInSilentMode, the iOS silent switch mutes the coach.
-  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(ignoreError);
 
   const effectPlayers: Record<FeedbackKind, AudioPlayer> = {
-    move: createAudioPlayer(moveSound),
-    capture: createAudioPlayer(captureSound),
-    stop: createAudioPlayer(stopSound),
-    star: createAudioPlayer(starSound),
+    move: createSessionPlayer(moveSound),
+    capture: createSessionPlayer(captureSound),
+    stop: createSessionPlayer(stopSound),
+    star: createSessionPlayer(starSound),
   };
   let voicePlayer: AudioPlayer | null = null;
 
@@ -32,7 +43,7 @@ export function createAudioOutput(): AudioOutput {
     playVoice: (line, volume, signal) =>
       new Promise((resolve) => {
         releaseVoicePlayer(voicePlayer);
-        const player = createAudioPlayer(line.audioPath ?? VOICE_RECORDINGS[line.id]);
+        const player = createSessionPlayer(line.audioPath ?? VOICE_RECORDINGS[line.id]);
         voicePlayer = player;
         signal.addEventListener('abort', () => releaseVoicePlayer(player));
         player.addListener('playbackStatusUpdate', (status) => {
@@ -45,7 +56,10 @@ export function createAudioOutput(): AudioOutput {
       }),
     playEffect: (kind) => {
       const player = effectPlayers[kind];
-      void player.seekTo(0).then(() => player.play());
+      player
+        .seekTo(0)
+        .then(() => player.play())
+        .catch(ignoreError);
     },
   };
 }

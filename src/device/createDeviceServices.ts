@@ -11,6 +11,7 @@ import type { Services } from '../services/Services';
 import { createAudioOutput } from './createAudioOutput';
 import { createFileVoiceCache } from './createFileVoiceCache';
 import { createGameInputServices } from './createGameInputServices';
+import { ignoreError } from './ignoreError';
 
 const IMPACT_STYLES: Record<FeedbackKind, ImpactFeedbackStyle> = {
   move: ImpactFeedbackStyle.Light,
@@ -18,9 +19,6 @@ const IMPACT_STYLES: Record<FeedbackKind, ImpactFeedbackStyle> = {
   stop: ImpactFeedbackStyle.Soft,
   star: ImpactFeedbackStyle.Light,
 };
-
-/** Haptics and the wake lock are optional, and some devices refuse them. */
-function ignoreError(): void {}
 
 function keepScreenAwake(): () => void {
   activateKeepAwakeAsync().catch(ignoreError);

@@ -44,14 +44,14 @@ test('aborts the current line when new lines are played', () => {
   expect(signals.map((signal) => signal.aborted)).toEqual([true, false]);
 });
 
-test('replaces only the pending lines when lines are queued', async () => {
+test('plays queued lines after the pending ones', async () => {
   const { player, startedLines } = createPlayer();
   player.playLines([FIRST, SECOND]);
 
   player.queueLines([THIRD]);
   await jest.runAllTimersAsync();
 
-  expect(startedLines).toEqual([FIRST, THIRD]);
+  expect(startedLines).toEqual([FIRST, SECOND, THIRD]);
 });
 
 test('starts no further line after stop', async () => {

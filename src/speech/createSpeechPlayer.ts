@@ -11,7 +11,7 @@ interface SpeechPlayerOptions {
 export interface SpeechPlayer {
   /** Interrupts the current line. */
   playLines: (lines: readonly SpeechLine[]) => void;
-  /** Lets the current line end, and replaces the lines that were to follow it. */
+  /** Plays `lines` after the current and pending lines. */
   queueLines: (lines: readonly SpeechLine[]) => void;
   stop: () => void;
 }
@@ -73,11 +73,14 @@ export function createSpeechPlayer({
       playNextLine();
     },
     queueLines(lines) {
-      pendingLines = [...lines];
+      pendingLines.push(...lines);
       if (!currentPlayback) {
         playNextLine();
       }
     },
-    stop: stopCurrentLine,
+    stop() {
+      pendingLines = [];
+      stopCurrentLine();
+    },
   };
 }

@@ -1,4 +1,6 @@
+import { use } from 'react';
 import { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { ScreenVisibilityContext } from '../context/ScreenVisibilityContext';
 import { DURATION_MS } from './tokens';
 
 const LOOP = {
@@ -56,5 +58,8 @@ export function useAnimation(
   name: keyof typeof ANIMATIONS,
   delayMs = 0,
 ): CSSAnimationProperties | null {
-  return useReducedMotion() ? null : { ...ANIMATIONS[name], animationDelay: delayMs };
+  const animationPlayState = use(ScreenVisibilityContext) ? 'running' : 'paused';
+  return useReducedMotion()
+    ? null
+    : { ...ANIMATIONS[name], animationDelay: delayMs, animationPlayState };
 }

@@ -68,12 +68,10 @@ function getChildTurnCue(game: LiveGame): LiveGameCue {
 }
 
 function getQuestionCue(game: LiveGame, stop: Stop, lastWrongTap: WrongTap | null): LiveGameCue {
+  const promptLines = [getQuestionLineId(stop, usesShortLines(game))];
   return {
-    lines: [
-      lastWrongTap
-        ? getHintLineId(stop, lastWrongTap)
-        : getQuestionLineId(stop, usesShortLines(game)),
-    ],
+    lines: lastWrongTap ? [getHintLineId(stop, lastWrongTap)] : promptLines,
+    promptLines,
     pose: 'stop',
   };
 }

@@ -48,6 +48,18 @@ test('asks another sum after a wrong answer', async () => {
   expect(getGateQuestion()).not.toBe(firstQuestion);
 });
 
+test('asks for the hold again after three wrong answers', async () => {
+  await renderGate();
+  await holdGateButton(3000);
+
+  for (const digit of ['1', '2', '3']) {
+    await pressButton(digit);
+    await pressButton('Continue');
+  }
+
+  expect(queryHoldButton()).toBeOnTheScreen();
+});
+
 test('never speaks the sum', async () => {
   const { audio } = await renderGate();
 

@@ -44,7 +44,7 @@ export function ParentalGate({ onPass, onCancel }: ParentalGateProps): ReactElem
           </Card>
         </>
       ) : (
-        <SumChallenge onSolve={onPass} />
+        <SumChallenge onSolve={onPass} onFail={() => setStep('hold')} />
       )}
     </ParentScreenLayout>
   );

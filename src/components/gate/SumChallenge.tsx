@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
 import { Text } from '../../ui/components/Text';
@@ -13,17 +14,22 @@ import { Keypad } from './Keypad';
 
 interface SumChallengeProps {
   onSolve: () => void;
+  /** Called after `MAX_ATTEMPT_COUNT` wrong answers. */
+  onFail: () => void;
 }
 
+const MAX_ATTEMPT_COUNT = 3;
 const MAX_ANSWER_LENGTH = 3;
 
-export function SumChallenge({ onSolve }: SumChallengeProps): ReactElement {
+export function SumChallenge({ onSolve, onFail }: SumChallengeProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { random } = useServices();
   const [sum, setSum] = useState(() => createGateSum(random));
   const [answer, setAnswer] = useState('');
-  const [hasWrongAnswer, setHasWrongAnswer] = useState(false);
+  const [attemptNumber, setAttemptNumber] = useState(1);
+  const hasWrongAnswer = attemptNumber > 1;
+  useAnnouncement(hasWrongAnswer ? t('gate.wrongAnswer') : undefined);
 
   function spellNumber(value: number): string {
     const smallNumbers = t('gate.smallNumbers', { returnObjects: true });
@@ -34,10 +40,12 @@ export function SumChallenge({ onSolve }: SumChallengeProps): ReactElement {
   function submitAnswer(): void {
     if (Number(answer) === sum.total) {
       onSolve();
+    } else if (attemptNumber === MAX_ATTEMPT_COUNT) {
+      onFail();
     } else {
       setSum(createGateSum(random, sum.total));
       setAnswer('');
-      setHasWrongAnswer(true);
+      setAttemptNumber(attemptNumber + 1);
     }
   }
 
@@ -47,11 +55,7 @@ export function SumChallenge({ onSolve }: SumChallengeProps): ReactElement {
       <Card>
         <View style={styles.question}>
           <View style={styles.questionText}>
-            <Text
-              aria-live='polite'
-              variant='caption'
-              color={hasWrongAnswer ? 'danger' : 'textSecondary'}
-            >
+            <Text variant='caption' color={hasWrongAnswer ? 'danger' : 'textSecondary'}>
               {t(hasWrongAnswer ? 'gate.wrongAnswer' : 'gate.sumStep')}
             </Text>
             <Text variant='heading' maxFontSizeMultiplier={1.5}>

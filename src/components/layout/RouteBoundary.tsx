@@ -1,16 +1,19 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScreenVisibilityContext } from '../../context/ScreenVisibilityContext';
 import { useDiagnostics } from '../../hooks/useDiagnostics';
 import { useNarration } from '../../hooks/useNarration';
+import { useScreenTimeout } from '../../hooks/useScreenTimeout';
 import { RetryScreen } from './RetryScreen';
 
 interface RouteBoundaryProps {
   children: ReactNode;
 }
+
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +29,14 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-/** Wraps every route: contains its errors, and ignores the second half of a double tap that left it. */
+/** Covers a screen as it opens, so that the second tap of a double tap does not land on it. */
+function DoubleTapGuard(): ReactElement | null {
+  const [isBlocking, setIsBlocking] = useState(true);
+  useScreenTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
+  return isBlocking ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
+
+/** Wraps every route: contains its errors, and takes no touches while it opens or closes. */
 export function RouteBoundary({ children }: RouteBoundaryProps): ReactElement {
   const isFocused = useIsFocused();
   const reportEvent = useDiagnostics();
@@ -39,6 +49,7 @@ export function RouteBoundary({ children }: RouteBoundaryProps): ReactElement {
         >
           {children}
         </ErrorBoundary>
+        {isFocused && <DoubleTapGuard />}
       </View>
     </ScreenVisibilityContext>
   );

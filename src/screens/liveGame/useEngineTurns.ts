@@ -54,6 +54,9 @@ export function useEngineTurns(
       OPPONENT_PAUSE_MS,
       chooseOpponentMove(engine, { fen, level: engineLevel, random, signal }),
     );
-    sendEvent({ type: 'opponentMoved', fen, move });
+    // The child should see the move, so it is not played after the screen has been left.
+    if (!signal.aborted) {
+      sendEvent({ type: 'opponentMoved', fen, move });
+    }
   });
 }

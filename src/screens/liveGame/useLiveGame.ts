@@ -33,8 +33,8 @@ function useLiveGameNarration(game: LiveGame): Pick<LiveGameView, 'narration' | 
   const key = `${game.moves.length}:${turn.phase}:${'wrongTapCount' in turn ? turn.wrongTapCount : 0}`;
   const [initialKey] = useState(key);
   const narration = useNarration({
-    // A game that resumes on a quiet turn still opens with a spoken line.
-    lines: key === initialKey && lines.length === 0 ? promptLines : lines,
+    // A resumed game opens with its prompt, rather than with silence or an old hint.
+    lines: key === initialKey && game.moves.length > 0 ? promptLines : lines,
     promptLines,
     key,
     // Praise is never cut short by the opponent's move or by the undo.

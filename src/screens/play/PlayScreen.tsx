@@ -17,6 +17,7 @@ import {
 } from '../../store/liveGameThunks';
 import { selectActiveProfile } from '../../store/profilesSlice';
 import type { ScreenProps } from '../../types/navigation';
+import { MeasuredView } from '../../ui/components/MeasuredView';
 import { Tile } from '../../ui/components/Tile';
 import { SIZE, SPACING } from '../../ui/tokens';
 import { RecentGames } from '../replay/RecentGames';
@@ -43,17 +44,25 @@ export function PlayScreen({ navigation, route }: ScreenProps<'Play'>): ReactEle
       narration={narration}
       background={<MeadowScenery />}
       onBack={() => navigation.goBack()}
-      headerCenter={<SpeakingCoach narration={narration} maxHeight={CHILD_HEADER_HEIGHT} />}
+      headerCenter={
+        liveGame && <SpeakingCoach narration={narration} maxHeight={CHILD_HEADER_HEIGHT} />
+      }
     >
       <View style={[styles.content, isLandscape && styles.landscapeContent]}>
         <View style={[styles.choices, isLandscape && styles.landscapeChoices]}>
-          {liveGame && (
+          {liveGame ? (
             <Tile
               label={t('game.continue')}
               tone='yellow'
               onPress={() => navigation.replace('LiveGame', { nodeId: liveGame.nodeId })}
               renderArt={(size) => <BoardThumbnail fen={liveGame.fen} size={size - SPACING.md} />}
             />
+          ) : (
+            <MeasuredView>
+              {({ width, height }) => (
+                <SpeakingCoach narration={narration} maxHeight={height} maxWidth={width} />
+              )}
+            </MeasuredView>
           )}
           <Tile
             label={t('game.newGame')}

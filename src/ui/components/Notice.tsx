@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GlyphName } from '../../assets/art/glyphArt';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { TONES, useColors, type Tone } from '../theme';
 import { RADIUS, SPACING } from '../tokens';
 import { Glyph } from './Glyph';
@@ -21,11 +22,12 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const colors = useColors();
   const { face, content } = TONES[tone];
+  useAnnouncement(title);
   return (
     <View
       accessible
       role='alert'
-      aria-live='polite'
+
       style={[styles.notice, { backgroundColor: colors[face] }]}
     >
       <Glyph name={glyph} color={content} />

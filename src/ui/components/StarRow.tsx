@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import EmptyStar from '../../assets/art/icons/star-empty.svg';
 import FilledStar from '../../assets/art/icons/star-filled.svg';
 
@@ -13,6 +13,8 @@ interface StarRowProps {
 
 export function StarRow({ starCount, starSize, direction = 'row' }: StarRowProps): ReactElement {
   const { t } = useTranslation();
+  // On a dark surface, a cream outline star would look earned.
+  const emptyOpacity = useColorScheme() === 'dark' ? 0.35 : 1;
   return (
     <View
       accessible
@@ -21,8 +23,16 @@ export function StarRow({ starCount, starSize, direction = 'row' }: StarRowProps
       style={{ flexDirection: direction }}
     >
       {[1, 2, 3].map((starNumber) => {
-        const Star = starNumber <= starCount ? FilledStar : EmptyStar;
-        return <Star key={starNumber} width={starSize} height={starSize} />;
+        const isEarned = starNumber <= starCount;
+        const Star = isEarned ? FilledStar : EmptyStar;
+        return (
+          <Star
+            key={starNumber}
+            width={starSize}
+            height={starSize}
+            opacity={isEarned ? 1 : emptyOpacity}
+          />
+        );
       })}
     </View>
   );

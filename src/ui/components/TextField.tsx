@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../theme';
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../tokens';
 import { Text } from './Text';
@@ -23,6 +24,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.focus : colors.border;
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <Text variant='label'>{label}</Text>
