@@ -1,7 +1,9 @@
 import type { Engine } from '../../engine/Engine';
+import type { UciMove } from '../../types/chess';
 import type { BigIdeaId } from '../../types/curriculum';
 import type { Game, MoveRisk, Stop } from '../../types/game';
 import { assessMoveRisk } from '../assessMoveRisk';
+import { measureMoveLoss } from '../measureMoveLoss';
 import { tagBigIdea } from '../tagBigIdea';
 import type { MoveFacts } from './moveFacts';
 
@@ -14,12 +16,30 @@ export interface AnalysisOptions {
   signal?: AbortSignal;
 }
 
+const SCREENING_NODE_BUDGET = 2000;
+const SCREENING_DROP_CP = 75;
+
 const UNTRIED_OUTCOME = {
   childFirstTapCorrect: false,
   childSolved: false,
   hintsUsed: 0,
   completed: false,
 };
+
+/** A shallow search clears most moves, at a small part of the cost of `assessMoveRisk`. */
+async function isSuspiciousMove(
+  engine: Engine,
+  fen: string,
+  move: UciMove,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  const shallowEngine: Engine = {
+    searchPosition: (request) =>
+      engine.searchPosition({ ...request, maxNodes: SCREENING_NODE_BUDGET }),
+  };
+  const { scoreDropCp } = await measureMoveLoss(shallowEngine, fen, move, { signal });
+  return scoreDropCp > SCREENING_DROP_CP;
+}
 
 /** Between beginners, a danger or a chance often goes unnoticed for several moves. */
 function isSameOversight(risk: MoveRisk, previousRisk: MoveRisk | null): boolean {
@@ -42,7 +62,8 @@ export async function findGameStops(
       continue;
     }
     const ply = index + 1;
-    const risk = await assessMoveRisk(engine, fen, move, { signal });
+    const isSuspicious = await isSuspiciousMove(engine, fen, move, signal);
+    const risk = isSuspicious ? await assessMoveRisk(engine, fen, move, { signal }) : null;
     if (risk && !isSameOversight(risk, previousRisk)) {
       const previousMove = index > 0 ? moves[index - 1].uci : null;
       stops.push({
