@@ -50,22 +50,21 @@ export const EVEN_BETTER_GAME: MiniGame<EvenBetterPuzzle> = {
     if (turns.length > 0) {
       return { lineIds: ['evenBetter.question.capture'] };
     }
-    // An outline replaces the preview, which would hide a piece that the child must reckon with.
+    // An outline replaces the preview and its pile, which would hide the captured piece.
     const { from, to } = parseUciMove(puzzle.baselineMove);
     return {
       lineIds: ['evenBetter.question.first'],
-      marks: {
-        outlinedSquare: to,
-        arrows: [{ from, to, kind: 'path' }],
-        berryPiles: listBaselinePiles(puzzle),
-      },
+      marks: { outlinedSquare: to, arrows: [{ from, to, kind: 'path' }] },
     };
   },
 
-  getHint({ motif }, { fen, turns }) {
+  getHint(puzzle, { fen, turns }) {
+    const motif = turns.length === 0 ? puzzle.motif : 'capture';
+    // No pile leads to a fork or a mate, so their piece glows as well.
+    const glowSquares = motif === 'capture' ? [] : [parseUciMove(puzzle.solution[0]).from];
     return {
-      lineIds: [`evenBetter.hint.${turns.length === 0 ? motif : 'capture'}`],
-      marks: { berryPiles: listCapturePiles(fen) },
+      lineIds: [`evenBetter.hint.${motif}`],
+      marks: { berryPiles: listCapturePiles(fen), glowSquares },
     };
   },
 
