@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
 import { Card } from '../../ui/components/Card';
@@ -16,7 +16,7 @@ interface SpeechBubbleProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Renders nothing when captions are switched off. */
+/** Renders nothing when captions are switched off. Text that does not fit scrolls. */
 export function SpeechBubble({
   text,
   tone = 'surface',
@@ -38,19 +38,22 @@ export function SpeechBubble({
           { backgroundColor: colors[TONES[tone].face] },
         ]}
       />
-      <Text
-        variant={textVariant}
-        align={tail === 'left' ? 'left' : 'center'}
-        maxFontSizeMultiplier={1}
-      >
-        {text}
-      </Text>
+      <ScrollView key={text} alwaysBounceVertical={false} style={styles.textArea}>
+        <Text
+          variant={textVariant}
+          align={tail === 'left' ? 'left' : 'center'}
+          maxFontSizeMultiplier={1}
+        >
+          {text}
+        </Text>
+      </ScrollView>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   face: { justifyContent: 'center', gap: 0, paddingVertical: SPACING.sm, paddingHorizontal: 14 },
+  textArea: { flexGrow: 0 },
   tail: {
     position: 'absolute',
     width: 20,

@@ -62,6 +62,7 @@ export function CoachRow({ width, height, ...panelProps }: CoachRowProps): React
   const { narration, pose } = panelProps;
   const isCompact = height < MIN_STACKED_HEIGHT;
   const hasLargeCaption = !isCompact && narration.caption.length <= MAX_LARGE_CAPTION_LENGTH;
+  const maxHeight = height - SPACING.sm;
   return (
     <View style={[styles.row, isCompact && styles.compactRow, { height }]}>
       <SpeakingCoach
@@ -70,12 +71,12 @@ export function CoachRow({ width, height, ...panelProps }: CoachRowProps): React
         maxHeight={height - SPACING.lg}
         maxWidth={width * (isCompact ? COMPACT_COACH_WIDTH_FRACTION : COACH_WIDTH_FRACTION)}
       />
-      <View style={[styles.details, isCompact && styles.compactDetails]}>
+      <View style={[styles.details, isCompact && styles.compactDetails, { maxHeight }]}>
         <SpeechBubble
           text={narration.caption}
           tone={getBubbleTone(pose)}
           textVariant={hasLargeCaption ? 'title' : 'label'}
-          style={isCompact ? styles.compactBubble : styles.bubble}
+          style={isCompact ? [styles.compactBubble, { maxHeight }] : styles.bubble}
         />
         <PanelAccessory {...panelProps} isCompact={isCompact} />
       </View>
@@ -124,7 +125,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 6,
   },
-  bubble: { minHeight: 112 },
+  bubble: { flexShrink: 1, minHeight: 112 },
   compactBubble: { flex: 1, minHeight: 96 },
   controlRow: { flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1, gap: SPACING.lg, paddingTop: SPACING.xxl },
