@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { saveGameRecord } from '../../src/store/historyThunks';
 import { gameRecorded } from '../../src/store/sharedActions';
 import { createGameRecord, createStop, DEFAULT_NOW } from './builders';

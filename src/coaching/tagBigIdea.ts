@@ -10,6 +10,7 @@ import type { BigIdeaId } from '../types/curriculum';
 import type { MoveRisk, StopKind } from '../types/game';
 import { isCapture } from './risk/captures';
 import { isIgnoredThreat } from './risk/isIgnoredThreat';
+import { isMissedOpportunity } from './isMissedOpportunity';
 
 const FIRST_MIDDLEGAME_MOVE_NUMBER = 10;
 
@@ -51,7 +52,7 @@ function listFittingIdeas({ fen, move: uciMove, risk, previousMove }: StoppedMov
   const move = parseLegalMove(position, uciMove);
   const exchangeCp = evaluateExchange(position, move);
   const losesPiece = risk.kind === 'hangingPiece' || risk.kind === 'tacticalThreat';
-  const missesWin = risk.kind === 'missedCapture' || risk.kind === 'missedMate';
+  const missesWin = isMissedOpportunity(risk.kind);
   const isFitting: Partial<Record<BigIdeaId, boolean>> = {
     opponentThreat: previousMove !== null && isIgnoredThreat(fen, risk, previousMove),
     exchangeValue: losesPiece && isCapture(move) && exchangeCp < 0,

@@ -7,12 +7,8 @@ import type { BoardArrow, BoardMarks, MovePreview } from '../../types/board';
 import type { SquarePair } from '../../types/chess';
 import type { Stop } from '../../types/game';
 import type { LiveGame } from '../../types/liveGame';
-import {
-  findOpenStop,
-  getStopFen,
-  GLOW_WRONG_TAP_COUNT,
-  isMissedOpportunity,
-} from './stopPosition';
+import { findOpenStop, getStopFen, GLOW_WRONG_TAP_COUNT } from './stopPosition';
+import { isMissedOpportunity } from '../isMissedOpportunity';
 
 interface LiveGameBoard {
   fen: string;
@@ -62,7 +58,7 @@ export function getRevealMarks(stop: Stop, fen: string): BoardMarks {
     threatenedSquares: stop.kind === 'promotionThreat' ? [] : answerSquares,
     spotlightSquares: [...answerSquares, ...attackerSquares],
     arrows: attacks.map(convertToThreatArrow),
-    ringSquares: isMissedOpportunity(stop) ? answerSquares : [],
+    ringSquares: isMissedOpportunity(stop.kind) ? answerSquares : [],
     crossedSquares:
       stop.kind === 'stalemate'
         ? listAdjacentSquares(answerSquares[0]).filter((square) => !placement.has(square))

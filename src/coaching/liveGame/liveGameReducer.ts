@@ -5,12 +5,8 @@ import type { GoodThinking, LiveGame, WrongTap } from '../../types/liveGame';
 import { detectGoodThinking } from '../detectGoodThinking';
 import { tagBigIdea } from '../tagBigIdea';
 import { commitMove } from './commitMove';
-import {
-  findOpenStop,
-  getStopFen,
-  GLOW_WRONG_TAP_COUNT,
-  isMissedOpportunity,
-} from './stopPosition';
+import { findOpenStop, getStopFen, GLOW_WRONG_TAP_COUNT } from './stopPosition';
+import { isMissedOpportunity } from '../isMissedOpportunity';
 
 interface MoveAssessment {
   fen: string;
@@ -101,7 +97,7 @@ function classifyWrongTap(stop: Stop, square: Square): WrongTap | null {
   }
   const isAttacker =
     stop.attacks.some(({ from }) => from === square) || stop.bestReply?.startsWith(square);
-  if (isAttacker && !isMissedOpportunity(stop)) {
+  if (isAttacker && !isMissedOpportunity(stop.kind)) {
     return 'attacker';
   }
   return piece.color === placement.get(stop.answerSquares[0])?.color ? 'other' : 'wrongColor';

@@ -3,14 +3,14 @@ import { parseUciMove } from '../../chess/uci';
 import type { BoardMarks } from '../../types/board';
 import type { Stop } from '../../types/game';
 import { getRevealMarks } from '../liveGame/liveGameBoard';
-import { isMissedOpportunity } from '../liveGame/stopPosition';
 import { findCurrentStop, type ReplayState } from './replayState';
+import { isMissedOpportunity } from '../isMissedOpportunity';
 
 function getQuestionMarks(stop: Stop, tryCount: number): BoardMarks {
   const { from, to } = parseUciMove(stop.attemptedMove);
   const placement = parsePlacement(stop.fen);
   const piece = placement.get(from);
-  const ringSquares = isMissedOpportunity(stop) && tryCount > 0 ? stop.answerSquares : [];
+  const ringSquares = isMissedOpportunity(stop.kind) && tryCount > 0 ? stop.answerSquares : [];
   // A preview would hide the piece that the mistake captured.
   return piece && !placement.has(to)
     ? { ringSquares, movePreview: { from, to, piece, tone: 'threat' } }
@@ -22,7 +22,7 @@ export function getReplayMarks(state: ReplayState): BoardMarks {
   const stop = findCurrentStop(state);
   if (stop && state.phase === 'showingMistake') {
     // Marking a missed opportunity would give the answer away.
-    return isMissedOpportunity(stop) ? { lastMove } : getRevealMarks(stop, fen);
+    return isMissedOpportunity(stop.kind) ? { lastMove } : getRevealMarks(stop, fen);
   }
   if (stop && state.phase === 'awaitingTry') {
     return getQuestionMarks(stop, state.tryCount);

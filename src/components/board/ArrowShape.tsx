@@ -3,7 +3,7 @@ import { G, Line, Path } from 'react-native-svg';
 import type { BoardArrow } from '../../types/board';
 import type { ColorName } from '../../ui/colors';
 import { useColors } from '../../ui/theme';
-import { getSquareCenter, type BoardGeometry } from './boardGeometry';
+import { getAxis, type BoardGeometry } from './boardGeometry';
 
 interface ArrowShapeProps {
   arrow: BoardArrow;
@@ -13,7 +13,6 @@ interface ArrowShapeProps {
 }
 
 // Lengths are in hundredths of a square, along an arrow that points right.
-const UNITS_PER_SQUARE = 100;
 const TAIL_INSET = 26;
 const TIP_INSET = 26;
 const MIN_TIP_DISTANCE = 110;
@@ -30,15 +29,11 @@ export function ArrowShape({
   dotColor = 'boardMoveIndicator',
 }: ArrowShapeProps): ReactElement {
   const colors = useColors();
-  const start = getSquareCenter(arrow.from, geometry);
-  const end = getSquareCenter(arrow.to, geometry);
-  const scale = geometry.squareSize / UNITS_PER_SQUARE;
-  const length = Math.hypot(end.x - start.x, end.y - start.y) / scale;
-  const angleDegrees = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
+  const { transform, length } = getAxis(arrow, geometry);
   const tipX = Math.max(length - TIP_INSET, MIN_TIP_DISTANCE);
   const headX = tipX - HEAD_LENGTH;
   return (
-    <G transform={`translate(${start.x} ${start.y}) rotate(${angleDegrees}) scale(${scale})`}>
+    <G transform={transform}>
       {arrow.kind === 'path' ? (
         <Line
           x1={DOT_INSET}

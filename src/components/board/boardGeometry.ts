@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import { BOARD_DIMENSION, findSquare, getFileIndex, getRankIndex } from '../../chess/squares';
-import type { Color, Square } from '../../types/chess';
+import type { Color, Square, SquarePair } from '../../types/chess';
 
 export interface BoardGeometry {
   squareSize: number;
@@ -13,6 +13,7 @@ export interface Point {
   y: number;
 }
 
+const AXIS_UNITS_PER_SQUARE = 100;
 const LAST_INDEX = BOARD_DIMENSION - 1;
 
 export const BoardGeometryContext = createContext<BoardGeometry>({
@@ -42,4 +43,22 @@ export function findSquareAtPoint(
   return orientation === 'w'
     ? findSquare(column, LAST_INDEX - row)
     : findSquare(LAST_INDEX - column, row);
+}
+
+/**
+ * Returns the SVG transform of an axis that starts at the center of `from` and points at `to`, and
+ * the distance between them. Its unit is a hundredth of a square.
+ */
+export function getAxis(
+  { from, to }: SquarePair,
+  geometry: BoardGeometry,
+): { transform: string; length: number } {
+  const start = getSquareCenter(from, geometry);
+  const end = getSquareCenter(to, geometry);
+  const scale = geometry.squareSize / AXIS_UNITS_PER_SQUARE;
+  const angleDegrees = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
+  return {
+    transform: `translate(${start.x} ${start.y}) rotate(${angleDegrees}) scale(${scale})`,
+    length: Math.hypot(end.x - start.x, end.y - start.y) / scale,
+  };
 }

@@ -2,18 +2,14 @@ import { getSideToMove } from '../../chess/fen';
 import { applyMove, listAttackers } from '../../chess/rules';
 import { parseUciMove } from '../../chess/uci';
 import { pickLineVariant } from '../../curriculum/speechLines';
-import type { StopKind } from '../../types/game';
+import { isMissedOpportunity } from '../../coaching/isMissedOpportunity';
 import type { MiniGame, PuzzleMarks, ReviewPuzzle } from '../../types/miniGame';
 import { getAttackMarks } from './sharedMarks';
 
-function isOmission(kind: StopKind): kind is 'missedCapture' | 'missedMate' {
-  return kind === 'missedCapture' || kind === 'missedMate';
-}
-
-/** An omission gets no marks, because they would give the answer away. */
+/** A missed opportunity gets no marks, because they would give the answer away. */
 function getMistakeMarks({ kind, fen, attemptedMove, answerSquares }: ReviewPuzzle): PuzzleMarks {
   if (kind !== 'hangingPiece') {
-    return { glowSquares: isOmission(kind) ? [] : answerSquares };
+    return { glowSquares: isMissedOpportunity(kind) ? [] : answerSquares };
   }
   const { fenAfter } = applyMove(fen, attemptedMove);
   const [to] = answerSquares;
@@ -38,13 +34,13 @@ export const REVIEW_GAME: MiniGame<ReviewPuzzle> = {
   getQuestion({ kind, attemptedMove }) {
     const { from, to } = parseUciMove(attemptedMove);
     return {
-      lineIds: [`review.question.${isOmission(kind) ? kind : 'mistake'}`],
+      lineIds: [`review.question.${isMissedOpportunity(kind) ? kind : 'mistake'}`],
       marks: { arrows: [{ from, to, kind: 'path' }], crossedSquares: [to] },
     };
   },
 
   getHint({ kind, answerSquares, bestMove }) {
-    return isOmission(kind)
+    return isMissedOpportunity(kind)
       ? { lineIds: ['review.hint.target'], marks: { glowSquares: answerSquares.slice(0, 1) } }
       : { lineIds: ['review.hint.piece'], marks: { glowSquares: [parseUciMove(bestMove).from] } };
   },

@@ -4,6 +4,7 @@ import { parseUciMove } from '../../chess/uci';
 import type { Square, SquarePair } from '../../types/chess';
 import type { Stop } from '../../types/game';
 import type { AnnotatedPosition, ExampleKind } from '../../types/report';
+import { isMissedOpportunity } from '../../coaching/isMissedOpportunity';
 
 function classifyStop({ kind, answerSquares }: Stop, attempt: AppliedMove): ExampleKind {
   if (kind !== 'hangingPiece') {
@@ -31,7 +32,7 @@ export function annotateStop(stop: Stop): AnnotatedPosition {
   const attempt = applyMove(stop.fen, stop.attemptedMove);
   const exampleKind = classifyStop(stop, attempt);
 
-  if (stop.kind === 'missedCapture' || stop.kind === 'missedMate') {
+  if (isMissedOpportunity(stop.kind)) {
     const { from, to } = parseUciMove(stop.bestMove);
     return {
       exampleKind,
