@@ -8,7 +8,7 @@ const STOPS_PER_GAME = 10;
 const HOURS_BETWEEN_GAMES = 8;
 
 /** Forty moves by each side, played by the engine at levels 2 and 3. */
-export const FORTY_MOVE_GAME = `
+const FORTY_MOVE_GAME = `
   b3 e5 a3 Ke7 f3 b6 Nh3 d6 g4 f5 Bb2 Na6 g5 f4 Bxe5 dxe5 Nc3 h6 Nxf4 Qd6 gxh6 Qe6 Nxe6 Kxe6
   Bh3+ Ke7 Bxc8 Rxc8 h7 Ra8 hxg8=Q Rxg8 O-O Kd6 f4 Kc6 fxe5 Be7 h3 Rae8 e4 g5 Nd5 Kb7 Nxe7 Rxe7
   Rf5 g4 hxg4 Nc5 Kf2 Rb8 Kf3 Nd7 Qe1 Rc8 Rd1 Rg8 b4 Rxe5 Rxe5 Nxe5+ Kg3 a5 Qe2 Rxg4+ Qxg4 Nxg4

@@ -2,7 +2,7 @@ import type { Color, Square, SquarePair, UciMove } from './chess';
 import type { BigIdeaId } from './curriculum';
 
 export const GAME_SOURCES = ['played', 'imported', 'scanned'] as const;
-export type GameSource = (typeof GAME_SOURCES)[number];
+type GameSource = (typeof GAME_SOURCES)[number];
 
 /** Results are from the child's side. */
 export const GAME_RESULTS = ['win', 'loss', 'draw', 'unfinished'] as const;

@@ -38,7 +38,7 @@ export interface PlayedMove {
 }
 
 /** During `awaitingThreatTap` and `showingThreat`, the open stop is the last of `LiveGame.stops`. */
-export type LiveGameTurn =
+type LiveGameTurn =
   | { phase: 'awaitingMove' }
   | { phase: 'analyzingMove'; pendingMove: UciMove }
   | { phase: 'awaitingThreatTap'; lastWrongTap: WrongTap | null; wrongTapCount: number }

@@ -15,7 +15,7 @@ type ActivityRouteParams = {
 };
 
 /** The arguments of `navigate` or `replace` that open an activity. */
-export type ActivityRoute = {
+type ActivityRoute = {
   [Name in keyof ActivityRouteParams]: [name: Name, params: ActivityRouteParams[Name]];
 }[keyof ActivityRouteParams];
 
