@@ -4,7 +4,7 @@ const MAX_RANDOM_MOVE_CHANCE = 0.3;
 const FIRST_QUIESCENCE_LEVEL = 3;
 
 /** Indexed by `level - 1`. The top level keeps just enough noise to vary its openings. */
-const NOISE_BY_LEVEL_CP = [1200, 900, 800, 600, 400, 260, 150, 70, 20, 6];
+const NOISE_BY_LEVEL_CP = [1200, 900, 800, 700, 460, 340, 170, 95, 25, 6];
 const MAX_NODES_BY_LEVEL = [500, 1000, 1500, 2500, 4000, 6000, 9000, 15_000, 25_000, 60_000];
 
 interface LevelSettings {
