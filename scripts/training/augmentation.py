@@ -15,6 +15,7 @@ FRAME_WIDTH = 4
 
 INPUT_ROW_HEIGHT = ROW_HEIGHT // INPUT_SCALE
 ELASTIC_GRID_SPACING = 9
+MARGIN_FRAME_COUNTS = [0, 0, 0, 0, 2, 6]
 
 
 def pick_log_uniform(minimum: float, maximum: float) -> float:
@@ -78,7 +79,7 @@ def draw_ruling(image: np.ndarray) -> np.ndarray:
 
 def vary_contrast(image: np.ndarray, min_contrast: float) -> np.ndarray:
     gain = random.uniform(min_contrast, 1.1) / max(image.max(), 0.05)
-    return image * min(gain, 4)
+    return image * min(gain, 3)
 
 
 def simulate_camera(image: np.ndarray) -> np.ndarray:
@@ -92,9 +93,10 @@ def simulate_camera(image: np.ndarray) -> np.ndarray:
 
 
 def augment_ruled_patch(patch: np.ndarray) -> np.ndarray:
-    return simulate_camera(vary_contrast(warp_patch(patch, strength=0.45), min_contrast=0.45))
+    return simulate_camera(vary_contrast(warp_patch(patch, strength=0.45), min_contrast=0.55))
 
 
 def augment_unruled_patch(patch: np.ndarray) -> np.ndarray:
     handwriting = vary_contrast(warp_patch(vary_pen(patch), strength=1), min_contrast=0.2)
-    return simulate_camera(draw_ruling(handwriting))
+    margins = FRAME_WIDTH * np.random.choice(MARGIN_FRAME_COUNTS, size=2)
+    return simulate_camera(draw_ruling(np.pad(handwriting, ((0, 0), margins))))

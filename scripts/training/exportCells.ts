@@ -2,7 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { type LabeledSheet, readLabeledSheets } from '../../benchmarks/scan/labeledSheets';
-import { findTable, preparePhoto } from '../../server/src/scan/grid/findTable';
+import { findTables } from '../../server/src/scan/grid/findTables';
 import { findVerticalRules } from '../../server/src/scan/grid/findVerticalRules';
 import { ROW_HEIGHT, type Table } from '../../server/src/scan/grid/flattenTable';
 import { decodePhoto } from '../../server/src/scan/image/decodePhoto';
@@ -29,7 +29,7 @@ function findHcsColumns(table: Table): Span[] {
 }
 
 async function exportSheet(sheet: LabeledSheet, outputDirectory: string): Promise<void> {
-  const table = findTable(preparePhoto(await decodePhoto(sheet.jpeg)), 0);
+  const [table] = findTables(await decodePhoto(sheet.jpeg));
   if (!table) {
     throw new Error(`no table found in ${sheet.name}`);
   }

@@ -14,6 +14,9 @@ ROW_TOP = 32
 ROW_BOTTOM = ROW_TOP + ROW_HEIGHT
 PATCH_HEIGHT = ROW_BOTTOM + 40
 PATCH_MARGIN = 36
+BACKGROUND_WIDTH = 3 * ROW_HEIGHT
+ROWS_PER_BLOCK = 30
+RESULT_ROW_COUNT = 4
 RULE_CLEARANCE = 7
 MIN_RULE_LENGTH = 75
 INK_THRESHOLD_RATIO = 0.3
@@ -22,6 +25,9 @@ INK_THRESHOLD_RATIO = 0.3
 @dataclass
 class Cell:
     text: str
+    # The whole cell, with the move number where it has one.
+    in_context: np.ndarray
+    # These two are cropped to the handwriting.
     original: np.ndarray
     without_rules: np.ndarray
 
@@ -51,35 +57,47 @@ def find_ink_span(patch: np.ndarray) -> tuple[int, int]:
 
 
 def crop_patch(table: np.ndarray, row: int, left: int, right: int) -> np.ndarray:
-    return table[row * ROW_HEIGHT : row * ROW_HEIGHT + PATCH_HEIGHT, max(0, left) : right].copy()
+    return table[row * ROW_HEIGHT : row * ROW_HEIGHT + PATCH_HEIGHT, max(0, left) : right]
+
+
+def crop_cell(table: np.ndarray, handwriting: np.ndarray, label: dict, number_width: int) -> Cell:
+    row, left, right = label["row"], label["left"], label["right"]
+    start, end = find_ink_span(crop_patch(handwriting, row, left, right))
+    text_left = left + max(start - PATCH_MARGIN, -2 * RULE_CLEARANCE)
+    text_right = min(left + end + PATCH_MARGIN, right + 2 * RULE_CLEARANCE)
+    return Cell(
+        text=label["text"],
+        in_context=crop_patch(table, row, left - number_width - 2 * RULE_CLEARANCE, right),
+        original=crop_patch(table, row, text_left, text_right),
+        without_rules=crop_patch(handwriting, row, text_left, text_right).copy(),
+    )
+
+
+def crop_backgrounds(table: np.ndarray, labels: list[dict]) -> list[np.ndarray]:
+    """Crops the footer and, where the game ends in the first block, the second block's numbers."""
+    first_row = labels[0]["row"]
+    footer_row = first_row + ROWS_PER_BLOCK
+    lefts = range(0, table.shape[1] - BACKGROUND_WIDTH, BACKGROUND_WIDTH)
+    positions = [(footer_row, left) for left in lefts] + [(0, lefts[2])] * first_row
+    if len(labels) < 2 * ROWS_PER_BLOCK:
+        block_left = labels[1]["right"]
+        positions += [(row, block_left - row) for row in range(first_row, footer_row)]
+        unused_rows = range(labels[-1]["row"] + RESULT_ROW_COUNT, footer_row)
+        positions += [(row, 0) for row in unused_rows]
+    return [crop_patch(table, row, left, left + BACKGROUND_WIDTH) for row, left in positions]
 
 
 def load_sheet(label_path: Path) -> Sheet:
     pixels = np.asarray(Image.open(label_path.with_suffix(".png")).convert("L"), np.float32) / 255
     table = np.pad(pixels, ((ROW_TOP, PATCH_HEIGHT - ROW_BOTTOM), (0, 0)))
     handwriting = erase_rules(table)
-    labels = [label for label in json.loads(label_path.read_text()) if label["text"]]
-
-    sheet = Sheet([], [])
-    for label in labels:
-        row, left, right = label["row"], label["left"], label["right"]
-        start, end = find_ink_span(crop_patch(handwriting, row, left, right))
-        span = (
-            left + max(start - PATCH_MARGIN, -2 * RULE_CLEARANCE),
-            min(left + end + PATCH_MARGIN, right + 2 * RULE_CLEARANCE),
-        )
-        sheet.cells.append(
-            Cell(label["text"], crop_patch(table, row, *span), crop_patch(handwriting, row, *span))
-        )
-
-    last_row = len(pixels) // ROW_HEIGHT - 1
-    for left in sorted({label["left"] for label in labels})[::2]:
-        for row in range(last_row):
-            sheet.backgrounds.append(crop_patch(table, row, left - ROW_HEIGHT - 6, left - 4))
-    for row in (0, last_row) if labels[0]["row"] > 0 else (last_row,):
-        for left in range(0, table.shape[1] - 3 * ROW_HEIGHT, 2 * ROW_HEIGHT):
-            sheet.backgrounds.append(crop_patch(table, row, left, left + 2 * ROW_HEIGHT))
-    return sheet
+    labels = json.loads(label_path.read_text())
+    cells = [
+        crop_cell(table, handwriting, label, number_width=0 if ply % 2 else ROW_HEIGHT)
+        for ply, label in enumerate(labels)
+        if label["text"]
+    ]
+    return Sheet(cells, crop_backgrounds(table, labels))
 
 
 def load_sheets(directory: Path) -> list[Sheet]:

@@ -27,6 +27,14 @@ WEIGHT_DECAY = 0.1
 WARMUP_STEP_COUNT = 300
 DECAY_FRACTION = 0.7
 CHECKPOINT_INTERVAL = 500
+SAMPLE_WEIGHTS = {
+    "in_context": 12,
+    "original": 17,
+    "without_rules": 28,
+    "recombined": 34,
+    "upside_down": 2,
+    "background": 7,
+}
 
 
 class BatchGenerator(IterableDataset):
@@ -37,18 +45,22 @@ class BatchGenerator(IterableDataset):
 
     def generate_sample(self) -> Sample:
         cell = random.choice(self.cells)
-        choice = random.random()
-        if choice < 0.27:
-            return augment_ruled_patch(cell.original), cell.text
-        if choice < 0.58:
-            return augment_unruled_patch(cell.without_rules), cell.text
-        if choice < 0.88:
-            text = generate_move_text()
-            return augment_unruled_patch(compose_text(self.glyphs, text)), text
-        if choice < 0.9 and cell.text[0] in "KQRBN":
+        (kind,) = random.choices(list(SAMPLE_WEIGHTS), SAMPLE_WEIGHTS.values())
+        match kind:
+            case "in_context":
+                return augment_ruled_patch(cell.in_context), cell.text
+            case "original":
+                return augment_ruled_patch(cell.original), cell.text
+            case "without_rules":
+                return augment_unruled_patch(cell.without_rules), cell.text
+            case "recombined":
+                text = generate_move_text()
+                return augment_unruled_patch(compose_text(self.glyphs, text)), text
             # Upside-down text reads as nothing, which reveals the sheet's orientation.
-            return augment_ruled_patch(np.rot90(cell.original, 2)), ""
-        return augment_ruled_patch(random.choice(self.backgrounds)), ""
+            case "upside_down" if cell.text[0] in "KQRBN":
+                return augment_ruled_patch(np.rot90(cell.original, 2)), ""
+            case _:
+                return augment_ruled_patch(random.choice(self.backgrounds)), ""
 
     def generate_batch(self) -> list[Sample]:
         samples, width = [], 0

@@ -1,7 +1,7 @@
 import type { MoveDetail, ScanResponse } from '../../../contract/scan';
 import { RequestError } from '../RequestError';
 import { findColumns } from './grid/findColumns';
-import { preparePhoto } from './grid/findTable';
+import { findTables } from './grid/findTables';
 import { findUprightTable } from './grid/findUprightTable';
 import { ROW_HEIGHT, type Table } from './grid/flattenTable';
 import { type Cell, listCells } from './grid/listCells';
@@ -19,6 +19,10 @@ export interface ScanRequest {
   jpeg: Uint8Array;
   confirmedMoves: string[];
 }
+
+/** The beam narrows on a long game, which bounds the time of a search. */
+const HYPOTHESIS_BUDGET = 16_000;
+const MAX_BEAM_WIDTH = 250;
 
 function throwNoScoresheet(reason: string): never {
   throw new RequestError('noScoresheet', `photo has ${reason}`);
@@ -42,15 +46,17 @@ export async function readScoresheet(
 ): Promise<ScanResponse> {
   const confirmedMoves = parseSanMoves(request.confirmedMoves);
   const photo = await decodePhoto(request.jpeg);
-  const { table, tokens, rotationDegrees } =
-    (await findUprightTable(recognize, preparePhoto(photo))) ?? throwNoScoresheet('no ruled rows');
+  const { table, tokens } =
+    (await findUprightTable(recognize, findTables(photo))) ?? throwNoScoresheet('no ruled rows');
   const cells = listCells(table, findColumns(table, tokens), tokens);
   if (cells.length === 0) {
     throwNoScoresheet('no column of moves');
   }
 
   const scoredCells = scoreCells(await readCells(recognize, table, cells));
-  const moves = describeMoves(decodeGame(scoredCells, confirmedMoves), scoredCells, confirmedMoves);
+  const beamWidth = Math.min(MAX_BEAM_WIDTH, HYPOTHESIS_BUDGET / cells.length);
+  const game = decodeGame(scoredCells, confirmedMoves, beamWidth);
+  const moves = describeMoves(game, scoredCells, confirmedMoves);
   if (moves.length === 0) {
     throwNoScoresheet('no start of a game');
   }
@@ -65,6 +71,6 @@ export async function readScoresheet(
       alternatives,
       rectangle: cellIndex === null ? undefined : getCellRectangle(photo, table, cells[cellIndex]),
     })),
-    rotationDegrees,
+    rotationDegrees: table.rotationDegrees,
   };
 }

@@ -25,7 +25,7 @@ const CONVERGENCE_STEP = 14;
 
 /** Coarse to fine. Each level tries this many steps on both sides of the previous result. */
 const SEARCH_LEVELS = [
-  { binsPerUnit: 250, pointCount: 5000, slopeSteps: 48, convergenceSteps: 9 },
+  { binsPerUnit: 250, pointCount: 3500, slopeSteps: 44, convergenceSteps: 8 },
   { binsPerUnit: 500, pointCount: 15_000, slopeSteps: 3, convergenceSteps: 4 },
   { binsPerUnit: 1000, pointCount: 30_000, slopeSteps: 2, convergenceSteps: 2 },
 ];

@@ -1,6 +1,12 @@
 import type { GrayImage } from '../image/GrayImage';
-import { calculateMean, calculateQuantile } from '../statistics';
-import { estimateRowPitch, getEvidence, measureLineProfiles, STRIP_WIDTH } from './lineProfiles';
+import { calculateMean, calculateQuantile, sumValues } from '../statistics';
+import {
+  estimateRowPitch,
+  getEvidence,
+  measureLineProfiles,
+  measurePeriodicity,
+  STRIP_WIDTH,
+} from './lineProfiles';
 import { traceLines } from './traceLines';
 
 /** The ruling lines of a sheet as polylines in the rectified image. */
@@ -10,6 +16,8 @@ export interface RowMesh {
   left: number;
   /** Indexed by strip and then by line. */
   lineYs: number[][];
+  /** How strongly the lines repeat. It is larger along a table's rows than along its columns. */
+  periodicity: number;
 }
 
 const MIN_LINE_COUNT = 6;
@@ -50,6 +58,7 @@ export function findRows(rectified: GrayImage): RowMesh | null {
   const [startStrip, endStrip] = getPaddedBounds(ruledStrips);
   return {
     pitch,
+    periodicity: sumValues(profiles.map((profile) => measurePeriodicity(profile, pitch))),
     left: (startStrip + 0.5) * STRIP_WIDTH,
     lineYs: lineYs
       .slice(startStrip, endStrip)

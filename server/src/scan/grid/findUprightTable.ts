@@ -1,51 +1,56 @@
-import type { RotationDegrees } from '../../../../contract/scan';
 import { findMoveTokens, type MoveToken } from '../recognition/findMoveTokens';
 import type { Recognizer } from '../recognition/loadRecognizer';
 import { createRange, findMaximum } from '../statistics';
-import { findTable, type PreparedPhoto } from './findTable';
-import type { Table } from './flattenTable';
+import { rotateTableHalfTurn, type Table } from './flattenTable';
 
-export interface UprightTable {
+interface TableReading {
   table: Table;
-  rotationDegrees: RotationDegrees;
   tokens: MoveToken[];
 }
 
-const PORTRAIT_ROTATIONS: RotationDegrees[] = [0, 180, 90, 270];
-const LANDSCAPE_ROTATIONS: RotationDegrees[] = [90, 270, 0, 180];
 const ROW_SAMPLE_INTERVAL = 3;
-/** Text that is not upright does not yield this many tokens in the sampled rows. */
-const DECISIVE_TOKEN_COUNT = 7;
+/** With a smaller lead in the sampled rows, both orientations are read in full. */
+const DECISIVE_TOKEN_LEAD = 4;
+/** A table with this many moves makes it unnecessary to try the other axis. */
+const SUFFICIENT_TOKEN_COUNT = 10;
 
-function listRows(table: Table, { isSampled }: { isSampled: boolean }): number[] {
-  return createRange(0, table.rowCount).filter(
-    (row) => (row % ROW_SAMPLE_INTERVAL === 0) === isSampled,
-  );
+function countTokens({ tokens }: TableReading): number {
+  return tokens.length;
 }
 
-/** Chooses the rotation in which a sample of rows holds the most moves. Null without a table. */
-export async function findUprightTable(
-  recognize: Recognizer,
-  photo: PreparedPhoto,
-): Promise<UprightTable | null> {
-  const rotations = photo.ink.width > photo.ink.height ? LANDSCAPE_ROTATIONS : PORTRAIT_ROTATIONS;
-  const candidates: UprightTable[] = [];
-  for (const rotationDegrees of rotations) {
-    const table = findTable(photo, rotationDegrees);
-    if (table) {
-      const tokens = await findMoveTokens(recognize, table, listRows(table, { isSampled: true }));
-      candidates.push({ table, rotationDegrees, tokens });
-      if (tokens.length >= DECISIVE_TOKEN_COUNT) {
-        break;
-      }
+async function readBothOrientations(recognize: Recognizer, table: Table): Promise<TableReading> {
+  const rows = createRange(0, table.rowCount);
+  const sampledRows = rows.filter((row) => row % ROW_SAMPLE_INTERVAL === 0);
+  const otherRows = rows.filter((row) => row % ROW_SAMPLE_INTERVAL !== 0);
+
+  const readings: TableReading[] = [];
+  for (const candidate of [table, rotateTableHalfTurn(table)]) {
+    readings.push({
+      table: candidate,
+      tokens: await findMoveTokens(recognize, candidate, sampledRows),
+    });
+  }
+  const bestSampleCount = Math.max(...readings.map(countTokens));
+  for (const reading of readings) {
+    if (bestSampleCount - countTokens(reading) < DECISIVE_TOKEN_LEAD) {
+      reading.tokens.push(...(await findMoveTokens(recognize, reading.table, otherRows)));
     }
   }
-  if (candidates.length === 0) {
-    return null;
-  }
+  return findMaximum(readings, countTokens);
+}
 
-  const best = findMaximum(candidates, ({ tokens }) => tokens.length);
-  const otherRows = listRows(best.table, { isSampled: false });
-  const otherTokens = await findMoveTokens(recognize, best.table, otherRows);
-  return { ...best, tokens: [...best.tokens, ...otherTokens] };
+/** Returns the table and orientation in which the most moves are legible, or null without tables. */
+export async function findUprightTable(
+  recognize: Recognizer,
+  tables: Iterable<Table>,
+): Promise<TableReading | null> {
+  const readings: TableReading[] = [];
+  for (const table of tables) {
+    const reading = await readBothOrientations(recognize, table);
+    if (countTokens(reading) >= SUFFICIENT_TOKEN_COUNT) {
+      return reading;
+    }
+    readings.push(reading);
+  }
+  return readings.length === 0 ? null : findMaximum(readings, countTokens);
 }

@@ -4,6 +4,7 @@ import type { Perspective } from './estimatePerspective';
 
 export interface RectifiedImage {
   image: GrayImage;
+  rotationDegrees: RotationDegrees;
   mapToSource: (x: number, y: number) => Point;
 }
 
@@ -34,5 +35,5 @@ export function rectifyImage(
     };
   }
 
-  return { image: warpImage(source, width, height, mapToSource), mapToSource };
+  return { image: warpImage(source, width, height, mapToSource), rotationDegrees, mapToSource };
 }

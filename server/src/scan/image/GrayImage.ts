@@ -30,8 +30,8 @@ function samplePixel({ width, height, pixels }: GrayImage, x: number, y: number)
   if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) {
     return 0;
   }
-  const left = Math.floor(x);
-  const top = Math.floor(y);
+  const left = x | 0;
+  const top = y | 0;
   const upperIndex = top * width + left;
   const lowerIndex = upperIndex + width;
   const upper = pixels[upperIndex] + (pixels[upperIndex + 1] - pixels[upperIndex]) * (x - left);

@@ -1,7 +1,7 @@
 import type { Transition } from './lattice';
 
 /** A path this far below the best one is dropped. */
-const MAX_SCORE_GAP = 20;
+const MAX_SCORE_GAP = 18;
 /** Leaves room for transitions that merge into one hypothesis. */
 const CAPACITY_PER_HYPOTHESIS = 1.3;
 
@@ -12,7 +12,7 @@ export class TransitionList {
   private readonly transitions: Transition[] = [];
   private readonly capacity: number;
 
-  constructor(beamWidth: number) {
+  constructor(readonly beamWidth: number) {
     this.capacity = Math.ceil(CAPACITY_PER_HYPOTHESIS * beamWidth);
   }
 

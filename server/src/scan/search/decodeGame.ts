@@ -1,5 +1,4 @@
 import { type EncodedMove, MOVE_SQUARES_MASK } from '../../../../src/engine/encoding';
-import { clampValue } from '../statistics';
 import { appendMove, GameTree } from './GameTree';
 import { calculatePosteriors, type Hypothesis, traceBestPath } from './lattice';
 import type { CandidateMove } from './listCandidateMoves';
@@ -15,11 +14,6 @@ export interface DecodedMove {
   /** The other legal moves, likeliest first. */
   alternatives: EncodedMove[];
 }
-
-/** The beam narrows on a long game, which bounds the time of a search. */
-const HYPOTHESIS_BUDGET = 40_000;
-const MIN_BEAM_WIDTH = 50;
-const MAX_BEAM_WIDTH = 600;
 
 function getAssignmentKey(cellIndex: number | null, { move }: CandidateMove): string {
   return `${cellIndex}:${move & MOVE_SQUARES_MASK}`;
@@ -37,8 +31,11 @@ function sumPosteriorsByAssignment(beams: Hypothesis[][]): Map<string, number> {
 }
 
 /** Returns the likeliest legal game. It may stop short of the end of `confirmedMoves`. */
-export function decodeGame(cells: ScoredCell[], confirmedMoves: EncodedMove[]): DecodedMove[] {
-  const beamWidth = clampValue(HYPOTHESIS_BUDGET / cells.length, MIN_BEAM_WIDTH, MAX_BEAM_WIDTH);
+export function decodeGame(
+  cells: ScoredCell[],
+  confirmedMoves: EncodedMove[],
+  beamWidth: number,
+): DecodedMove[] {
   const beams = searchGame(cells, confirmedMoves, beamWidth);
   const posteriors = sumPosteriorsByAssignment(beams);
   const tree = new GameTree();

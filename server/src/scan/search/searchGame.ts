@@ -16,6 +16,7 @@ const WRONG_COLUMN_PENALTY = 1.5;
 /** Omitted moves are tried only where the best path loses this much on one cell. */
 const MISFIT_SCORE_DROP = 7;
 const MAX_CONSECUTIVE_INSERTIONS = 2;
+const INSERTION_BEAM_WIDTH = 80;
 
 function getPenalty(source: Hypothesis, kind: keyof typeof PENALTIES): number {
   return source.lastKind === kind ? PENALTIES[kind].repeat : PENALTIES[kind].start;
@@ -68,7 +69,7 @@ class BeamSearch {
   }
 
   private createBeam(list: TransitionList): Hypothesis[] {
-    const beam = selectHypotheses(this.tree, list.sortTransitions(), this.width);
+    const beam = selectHypotheses(this.tree, list.sortTransitions(), list.beamWidth);
     this.beams.push(beam);
     return beam;
   }
@@ -84,7 +85,7 @@ class BeamSearch {
   }
 
   private insertMove(beam: Hypothesis[]): Hypothesis[] {
-    const list = new TransitionList(this.width);
+    const list = new TransitionList(INSERTION_BEAM_WIDTH);
     for (const source of beam) {
       const baseScore = source.score - getPenalty(source, 'insert');
       if (source.lastKind !== 'swap' && list.acceptsScore(baseScore)) {
