@@ -13,7 +13,7 @@ export interface StopChoiceOptions {
   rankMistakes: (mistakes: TeachingMove[]) => Promise<number[]>;
 }
 
-function sortByFixedRanking(stops: readonly Stop[], currentBigIdeaId: BigIdeaId): Stop[] {
+export function sortByFixedRanking(stops: readonly Stop[], currentBigIdeaId: BigIdeaId): Stop[] {
   const hasCurrentIdea = (stop: Stop): boolean => stop.bigIdeaId === currentBigIdeaId;
   return [...stops].sort(
     (first, second) =>

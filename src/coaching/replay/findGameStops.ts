@@ -1,23 +1,25 @@
 import type { Engine } from '../../engine/Engine';
-import type { UciMove } from '../../types/chess';
 import type { BigIdeaId } from '../../types/curriculum';
-import type { Game, MoveRisk, Stop } from '../../types/game';
+import type { Game, Stop } from '../../types/game';
 import { assessMoveRisk } from '../assessMoveRisk';
-import { measureMoveLoss } from '../measureMoveLoss';
 import { tagBigIdea } from '../tagBigIdea';
+import { sortByFixedRanking } from './chooseStops';
+import { createScreeningEngine } from './createScreeningEngine';
 import type { MoveFacts } from './moveFacts';
 
 export interface AnalysisOptions {
   engine: Engine;
   currentBigIdeaId: BigIdeaId;
   createId: () => string;
-  /** Receives the finished fraction of the game, from 0 to 1. */
+  /** Receives the finished fraction of the analysis, from 0 to 1. */
   onProgress: (fraction: number) => void;
   signal?: AbortSignal;
 }
 
-const SCREENING_NODE_BUDGET = 2000;
-const SCREENING_DROP_CP = 75;
+/** One more than a replay shows, which leaves the language model a choice. */
+const MAX_STOP_COUNT = 4;
+const MAX_CONFIRMATION_COUNT = 6;
+const SCREENING_PROGRESS_SHARE = 0.4;
 
 const UNTRIED_OUTCOME = {
   childFirstTapCorrect: false,
@@ -26,60 +28,86 @@ const UNTRIED_OUTCOME = {
   completed: false,
 };
 
-/** A shallow search clears most moves, at a small part of the cost of `assessMoveRisk`. */
-async function isSuspiciousMove(
-  engine: Engine,
-  fen: string,
-  move: UciMove,
-  signal?: AbortSignal,
-): Promise<boolean> {
-  const shallowEngine: Engine = {
-    searchPosition: (request) =>
-      engine.searchPosition({ ...request, maxNodes: SCREENING_NODE_BUDGET }),
+async function assessPly(
+  game: Game,
+  moves: readonly MoveFacts[],
+  ply: number,
+  { engine, currentBigIdeaId, createId, signal }: AnalysisOptions,
+): Promise<Stop | null> {
+  const { fenBefore: fen, uci: move } = moves[ply - 1];
+  const risk = await assessMoveRisk(engine, fen, move, { signal });
+  if (!risk) {
+    return null;
+  }
+  const previousMove = ply > 1 ? moves[ply - 2].uci : null;
+  return {
+    ...risk,
+    ...UNTRIED_OUTCOME,
+    id: createId(),
+    gameId: game.id,
+    ply,
+    fen,
+    attemptedMove: move,
+    bigIdeaId: tagBigIdea({ fen, move, risk, previousMove, currentBigIdeaId }),
+    createdAt: game.playedAt,
   };
-  const { scoreDropCp } = await measureMoveLoss(shallowEngine, fen, move, { signal });
-  return scoreDropCp > SCREENING_DROP_CP;
 }
 
 /** Between beginners, a danger or a chance often goes unnoticed for several moves. */
-function isSameOversight(risk: MoveRisk, previousRisk: MoveRisk | null): boolean {
+function isSameOversight(stop: Stop, previousStop: Stop | null): boolean {
   return (
-    risk.bestMove === previousRisk?.bestMove ||
-    (risk.kind === previousRisk?.kind && risk.answerSquares[0] === previousRisk.answerSquares[0])
+    stop.bestMove === previousStop?.bestMove ||
+    (stop.kind === previousStop?.kind && stop.answerSquares[0] === previousStop.answerSquares[0])
   );
 }
 
-/** Applies the risk rule to each of the child's moves in a game that was played elsewhere. */
+/** Applies the risk rule to each of the child's moves. */
+export async function assessEveryMove(
+  game: Game,
+  moves: readonly MoveFacts[],
+  options: AnalysisOptions,
+): Promise<Stop[]> {
+  const stops: Stop[] = [];
+  let previousStop: Stop | null = null;
+  for (let ply = game.childColor === 'w' ? 1 : 2; ply <= moves.length; ply += 2) {
+    const stop = await assessPly(game, moves, ply, options);
+    if (stop && !isSameOversight(stop, previousStop)) {
+      stops.push(stop);
+    }
+    previousStop = stop;
+    options.onProgress(ply / moves.length);
+  }
+  return stops;
+}
+
+/**
+ * Finds the main mistakes of a game that was played elsewhere, in game order. Shallow searches
+ * screen every move, and full searches confirm only the highest-ranked candidates.
+ */
 export async function findGameStops(
   game: Game,
   moves: readonly MoveFacts[],
-  { engine, currentBigIdeaId, createId, onProgress, signal }: AnalysisOptions,
+  options: AnalysisOptions,
 ): Promise<Stop[]> {
+  const { engine, currentBigIdeaId, onProgress } = options;
+  const screenedStops = await assessEveryMove(game, moves, {
+    ...options,
+    engine: createScreeningEngine(engine),
+    onProgress: (fraction) => onProgress(fraction * SCREENING_PROGRESS_SHARE),
+  });
+  const candidates = sortByFixedRanking(screenedStops, currentBigIdeaId).slice(
+    0,
+    MAX_CONFIRMATION_COUNT,
+  );
+
   const stops: Stop[] = [];
-  let previousRisk: MoveRisk | null = null;
-  for (const [index, { color, fenBefore: fen, uci: move }] of moves.entries()) {
-    if (color !== game.childColor) {
-      continue;
+  for (const [index, { ply }] of candidates.entries()) {
+    const stop = stops.length < MAX_STOP_COUNT ? await assessPly(game, moves, ply, options) : null;
+    if (stop) {
+      stops.push(stop);
     }
-    const ply = index + 1;
-    const isSuspicious = await isSuspiciousMove(engine, fen, move, signal);
-    const risk = isSuspicious ? await assessMoveRisk(engine, fen, move, { signal }) : null;
-    if (risk && !isSameOversight(risk, previousRisk)) {
-      const previousMove = index > 0 ? moves[index - 1].uci : null;
-      stops.push({
-        ...risk,
-        ...UNTRIED_OUTCOME,
-        id: createId(),
-        gameId: game.id,
-        ply,
-        fen,
-        attemptedMove: move,
-        bigIdeaId: tagBigIdea({ fen, move, risk, previousMove, currentBigIdeaId }),
-        createdAt: game.playedAt,
-      });
-    }
-    previousRisk = risk;
-    onProgress(ply / moves.length);
+    const confirmedFraction = (index + 1) / candidates.length;
+    onProgress(SCREENING_PROGRESS_SHARE + (1 - SCREENING_PROGRESS_SHARE) * confirmedFraction);
   }
-  return stops;
+  return stops.sort((first, second) => first.ply - second.ply);
 }

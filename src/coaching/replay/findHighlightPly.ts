@@ -1,8 +1,11 @@
 import { sumMaterialValues } from '../../chess/pieces';
 import type { Engine } from '../../engine/Engine';
 import type { Color } from '../../types/chess';
+import { createScreeningEngine } from './createScreeningEngine';
 import { isNearlyBestMove } from './gradeTry';
 import { classifyMove, type MoveFacts, type MoveMerit } from './moveFacts';
+
+const MAX_CONFIRMATION_COUNT = 3;
 
 /** In pawns, so that they can be added to the material that a move wins. */
 const MERIT_SCORES: Record<MoveMerit, number> = {
@@ -35,9 +38,18 @@ export async function findHighlightPly(
     .map((move, index) => ({ move, ply: index + 1, score: scoreMove(move, moves[index - 1]) }))
     .filter(({ move }) => move.color === childColor)
     .sort((first, second) => second.score - first.score);
+  const screeningEngine = createScreeningEngine(engine);
+  let confirmationCount = 0;
   for (const { move, ply } of candidates) {
+    if (!(await isNearlyBestMove(screeningEngine, move.fenBefore, move.uci, signal))) {
+      continue;
+    }
     if (await isNearlyBestMove(engine, move.fenBefore, move.uci, signal)) {
       return ply;
+    }
+    confirmationCount += 1;
+    if (confirmationCount === MAX_CONFIRMATION_COUNT) {
+      break;
     }
   }
   return null;
