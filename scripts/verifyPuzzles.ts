@@ -12,24 +12,30 @@ import { startStockfish, type Stockfish } from './puzzles/verification/stockfish
 
 async function reportDisagreements(stockfish: Stockfish, type: PuzzleType): Promise<void> {
   const puzzles = PUZZLES.filter((puzzle) => puzzle.type === type && isReviewable(puzzle));
-  let confirmedCount = 0;
+  const disputedIds = new Set<string>();
   for (const puzzle of puzzles) {
-    const corrections = await reviewPuzzle(stockfish, puzzle);
-    corrections.forEach((correction) => console.log(puzzle.id, JSON.stringify(correction)));
-    confirmedCount += corrections.length === 0 ? 1 : 0;
+    for await (const corrections of reviewPuzzle(stockfish, puzzle)) {
+      corrections.forEach((correction) => console.log(puzzle.id, JSON.stringify(correction)));
+      disputedIds.add(puzzle.id);
+    }
   }
+  const confirmedCount = puzzles.length - disputedIds.size;
   const points = puzzles.flatMap(listDecisionPoints);
   const moveCount = points.flatMap((point) => point.acceptedMoves).length;
   console.log(
     `${type}: ${confirmedCount} of ${puzzles.length} puzzles confirmed (${points.length} positions, ${moveCount} accepted moves)`,
   );
-  if (confirmedCount < puzzles.length) {
+  if (disputedIds.size > 0) {
     process.exitCode = 1;
   }
 }
 
 async function regenerateWithCorrections(stockfish: Stockfish, type: PuzzleType): Promise<void> {
-  await generatePuzzleFile(type, (draft) => reviewPuzzle(stockfish, draft));
+  // A correction changes the later positions of a puzzle, so the review stops at the first.
+  await generatePuzzleFile(
+    type,
+    async (draft) => (await reviewPuzzle(stockfish, draft).next()).value ?? [],
+  );
   await saveCorrections();
 }
 

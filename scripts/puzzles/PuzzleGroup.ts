@@ -13,10 +13,7 @@ export type PuzzleDraft = WithoutCatalogFields<Puzzle>;
  * Returns the candidate positions of one batch, such as one self-play game. A batch gives at most
  * one puzzle, because its positions resemble each other.
  */
-export type PositionSampler = (
-  random: RandomNumberGenerator,
-  batchIndex: number,
-) => Iterable<Position> | Promise<Iterable<Position>>;
+export type PositionSampler = (random: RandomNumberGenerator, seed: number) => Iterable<Position>;
 
 export interface GroupSettings {
   tier: PuzzleTier;

@@ -16,14 +16,16 @@ import { hasStaleThreat } from './sampling/plausibility';
 import { addsVariety } from './variety';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/curriculum/puzzles');
-const MAX_BATCH_COUNT = 5000;
+const MAX_BATCH_COUNT = 10_000;
 
 type DraftReviewer = (draft: PuzzleDraft) => Promise<Correction[]>;
 type DraftFilter = (draft: PuzzleDraft) => boolean;
 
-/** The four-move mate is exempt, because queen and bishop threaten the same pawn together. */
-function looksSensible(draft: PuzzleDraft, position: Position): boolean {
-  return (draft.type === 'trick' && draft.motif === 'scholarsMate') || !hasStaleThreat(position);
+/** Opening positions are exempt, because real moves reached them. */
+function isPlausible(draft: PuzzleDraft, position: Position): boolean {
+  const isOpening =
+    draft.type === 'opening' || (draft.type === 'trick' && draft.motif === 'scholarsMate');
+  return isOpening || !hasStaleThreat(position);
 }
 
 async function hasRiskyAnswer(draft: PuzzleDraft): Promise<boolean> {
@@ -45,17 +47,15 @@ async function composeReviewedDraft(
   reviewDraft: DraftReviewer,
 ): Promise<PuzzleDraft | null> {
   const draft = await group.composePuzzle(position);
-  if (!draft || isExcluded(draft.fen) || !isNovel(draft) || !looksSensible(draft, position)) {
-    return null;
-  }
-  if (await hasRiskyAnswer(draft)) {
+  if (!draft || isExcluded(draft.fen) || !isNovel(draft) || !isPlausible(draft, position)) {
     return null;
   }
   const corrections = await reviewDraft(draft);
-  corrections.forEach(addCorrection);
-  return corrections.length > 0
-    ? composeReviewedDraft(group, position, isNovel, reviewDraft)
-    : draft;
+  if (corrections.length > 0) {
+    corrections.forEach(addCorrection);
+    return composeReviewedDraft(group, position, isNovel, reviewDraft);
+  }
+  return (await hasRiskyAnswer(draft)) ? null : draft;
 }
 
 async function fillGroup(
@@ -71,7 +71,7 @@ async function fillGroup(
   // Each batch has its own seed, so that a correction changes one puzzle and not all later ones.
   const firstSeed = createHash('sha256').update(groupName).digest().readUIntBE(0, 3);
   for (let seed = firstSeed; seed < firstSeed + MAX_BATCH_COUNT; seed += 1) {
-    for (const position of await group.samplePositions(createSeededRandom(seed), seed)) {
+    for (const position of group.samplePositions(createSeededRandom(seed), seed)) {
       const draft = await composeReviewedDraft(group, position, isNovel, reviewDraft);
       if (draft) {
         drafts.push(draft);

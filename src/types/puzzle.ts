@@ -96,7 +96,7 @@ export type MovePuzzle =
 export type Puzzle = MovePuzzle | CheckStopPuzzle;
 
 /** A correct move of the child with the opponent's reply. */
-export interface PuzzleTurn {
+interface PuzzleTurn {
   fenBefore: string;
   move: UciMove;
   /** Null when `move` solved the puzzle. */
@@ -135,7 +135,7 @@ export type MissReason =
   | 'noForcedMate'
   /** `opening`: the move fills no badge and meets no threat. */
   | 'noOpenTask'
-  /** `opening`: the move is over 100 centipawns worse than the best, with no immediate loss. */
+  /** `opening` and `trick`: the move does the job but is far below the best, with no immediate loss. */
   | 'inferiorMove'
   /** `catchKing`: the third move in a row without progress. */
   | 'noProgress'

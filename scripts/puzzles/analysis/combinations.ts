@@ -7,6 +7,7 @@ import {
   getMovedType,
   getOrigin,
   PAWN,
+  SPECIAL_MOVE_MASK,
   type EncodedMove,
 } from '../../../src/engine/encoding';
 import { generateLegalMoves, generateLegalTacticalMoves } from '../../../src/engine/legalMoves';
@@ -110,7 +111,12 @@ function buildCombination(
   const captures = inspectAfterMoves(position, [move, reply], () =>
     listCollectingCaptures(position, minGainCp),
   );
-  if (captures.length === 0 || !targetSquares.includes(getDestination(captures[0]))) {
+  const hasSpecialMove = [reply, ...captures].some((other) => other & SPECIAL_MOVE_MASK);
+  if (
+    hasSpecialMove ||
+    captures.length === 0 ||
+    !targetSquares.includes(getDestination(captures[0]))
+  ) {
     return null;
   }
   const lines = captures.map((capture) => [move, reply, capture].map(convertToUci));

@@ -1,6 +1,13 @@
 import { isCapture } from '../../../src/coaching/risk/captures';
 import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
-import { getMovedType, NO_MOVE, PAWN, type EncodedMove } from '../../../src/engine/encoding';
+import {
+  getMovedType,
+  KING,
+  NO_MOVE,
+  PAWN,
+  WHITE,
+  type EncodedMove,
+} from '../../../src/engine/encoding';
 import { generateLegalMoves } from '../../../src/engine/legalMoves';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
@@ -10,9 +17,10 @@ import { removeCompletedTask } from '../../../src/games/opening';
 import { createSeededRandom } from '../../../src/random/random';
 import type { UciMove } from '../../../src/types/chess';
 import type { OpeningTask } from '../../../src/types/puzzle';
-import { CLASSICAL_REPERTOIRE, listBookMoves } from '../sampling/openingBook';
+import { CLASSICAL_REPERTOIRE, listBookMoves, sortByBookFrequency } from '../sampling/openingBook';
 import { measureBestGain, SHALLOW_DEPTH } from './materialSearch';
 import { listSoundMoves, sortByActivity } from './soundMoves';
+import { listThreats } from './threats';
 
 export const MAX_OPENING_DROP_CP = 100;
 /** Bounds the search: a move that leads nowhere after this many replies discards the puzzle. */
@@ -20,7 +28,10 @@ const MAX_REPLY_ATTEMPTS = 2;
 
 /** Tells whether the opponent would mate or win material if the side to move passed. */
 export function facesThreat(position: Position): boolean {
-  return inspectAfterMoves(position, [NO_MOVE], () => measureBestGain(position, 1)) > 0;
+  return (
+    listThreats(position).length > 0 ||
+    inspectAfterMoves(position, [NO_MOVE], () => measureBestGain(position, 1)) > 0
+  );
 }
 
 /** Returns the moves that perform one of `tasks` or meet a threat, whether or not they are sound. */
@@ -43,23 +54,32 @@ function copyAfterMove(position: Position, move: EncodedMove): Position {
   return parseFen(inspectAfterMoves(position, [move], formatFen));
 }
 
-/** A reply leaves nothing to capture. It is a pawn's threat when `mustThreaten` is set. */
-function listReplies(position: Position, mustThreaten: boolean): EncodedMove[] {
-  const random = createSeededRandom(position.fullmoveNumber);
-  const pawnMoves = generateLegalMoves(position).filter((move) => getMovedType(move) === PAWN);
-  const replies = mustThreaten
-    ? sortByActivity(position, pawnMoves)
-    : listBookMoves(position, CLASSICAL_REPERTOIRE, random);
-  return replies.filter((reply) =>
-    inspectAfterMoves(
-      position,
-      [reply],
-      () =>
-        !position.isInCheck() &&
-        (facesThreat(position) === mustThreaten || (isCapture(reply) && !mustThreaten)) &&
-        measureBestGain(position, SHALLOW_DEPTH) === 0,
-    ),
+/** A reply leaves nothing to capture, and threatens only when `mustThreaten` is set or it captures. */
+function isSuitableReply(position: Position, reply: EncodedMove, mustThreaten: boolean): boolean {
+  return inspectAfterMoves(
+    position,
+    [reply],
+    () =>
+      !position.isInCheck() &&
+      (facesThreat(position) === mustThreaten || (isCapture(reply) && !mustThreaten)) &&
+      measureBestGain(position, SHALLOW_DEPTH) === 0,
   );
+}
+
+/** Threats are made by pawns. Other replies come from the book while it has a suitable move. */
+function listReplies(position: Position, mustThreaten: boolean): EncodedMove[] {
+  const isSuitable = (reply: EncodedMove): boolean =>
+    isSuitableReply(position, reply, mustThreaten);
+  const moves = sortByActivity(generateLegalMoves(position));
+  if (mustThreaten) {
+    return moves.filter((move) => getMovedType(move) === PAWN && isSuitable(move));
+  }
+  const random = createSeededRandom(position.fullmoveNumber);
+  const bookReplies = listBookMoves(position, CLASSICAL_REPERTOIRE, random).filter(isSuitable);
+  if (bookReplies.length > 0 || measureBestGain(position, SHALLOW_DEPTH) > 0) {
+    return bookReplies;
+  }
+  return moves.filter((move) => getMovedType(move) !== KING && isSuitable(move));
 }
 
 async function listLinesAfterMove(
@@ -91,11 +111,14 @@ export async function listOpeningLines(
   const candidates = listPurposefulMoves(position, tasks);
   const soundMoves = await listSoundMoves(position, candidates, MAX_OPENING_DROP_CP);
   // A sound gambit would have to be accepted, which would praise a child for ignoring a threat.
-  if (soundMoves.some((move) => findWinningReply(position, move) !== null)) {
+  // Black may play one, because chasing the early queen is worth a pawn.
+  const gambits = soundMoves.filter((move) => findWinningReply(position, move) !== null);
+  if (gambits.length > 0 && position.sideToMove === WHITE) {
     return [];
   }
+  const safeMoves = soundMoves.filter((move) => !gambits.includes(move));
   const lines: UciMove[][] = [];
-  for (const move of soundMoves) {
+  for (const move of [...sortByBookFrequency(position, safeMoves), ...gambits]) {
     const uciMove = convertToUci(move);
     const openTasks = removeCompletedTask(tasks, formatFen(position), uciMove);
     const endings = await listLinesAfterMove(

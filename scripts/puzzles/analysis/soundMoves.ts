@@ -1,43 +1,60 @@
-import { assessMoveRisk } from '../../../src/coaching/assessMoveRisk';
-import { measureMoveLoss } from '../../../src/coaching/measureMoveLoss';
 import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
-import { WHITE, type EncodedMove } from '../../../src/engine/encoding';
+import {
+  getDestination,
+  getMovedType,
+  getOrigin,
+  type EncodedMove,
+} from '../../../src/engine/encoding';
+import { getCenterDistance } from '../../../src/engine/geometry';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { formatFen } from '../../../src/engine/positionFen';
+import { getMaterialGain } from '../../../src/engine/staticExchange';
+import { findWinningReply } from '../../../src/games/answers/tactics';
 import { cachedEngine } from '../cachedEngine';
 import { findCorrectedVerdict } from '../corrections';
 import { gainsAtLeast, PAWN_CP, SHALLOW_DEPTH } from './materialSearch';
 
-/** Sorts by the piece-square tables alone, which puts the most natural-looking move first. */
-export function sortByActivity(position: Position, moves: readonly EncodedMove[]): EncodedMove[] {
-  const sign = position.sideToMove === WHITE ? 1 : -1;
-  const getScore = (move: EncodedMove): number =>
-    sign * inspectAfterMoves(position, [move], ({ board }) => board.middlegameScore);
-  return [...moves].sort((first, second) => getScore(second) - getScore(first));
+const SEARCH_SETTINGS = { maxDepth: 5, maxNodes: 4000 };
+
+function measureActivity(move: EncodedMove): number {
+  const centralization =
+    getCenterDistance(getOrigin(move)) - getCenterDistance(getDestination(move));
+  return getMaterialGain(move) + centralization - getMovedType(move);
 }
 
-/** Returns the `moves` within `maxDropCp` of the best move that the coach would not stop, best first. */
+/** Puts captures first, and then the moves of minor pieces toward the center. */
+export function sortByActivity(moves: readonly EncodedMove[]): EncodedMove[] {
+  return [...moves].sort((first, second) => measureActivity(second) - measureActivity(first));
+}
+
+/** The material search rejects a lost piece far more cheaply than an engine does. */
+export function excludeBlunders(position: Position, moves: readonly EncodedMove[]): EncodedMove[] {
+  return moves.filter((move) => gainsAtLeast(position, move, -PAWN_CP, SHALLOW_DEPTH));
+}
+
+async function evaluateFen(fen: string): Promise<number> {
+  return (await cachedEngine.searchPosition({ fen, ...SEARCH_SETTINGS })).scoreCp;
+}
+
+/** Returns the `moves` within `maxDropCp` of the best move. A saved correction decides first. */
 export async function listSoundMoves(
   position: Position,
   moves: readonly EncodedMove[],
   maxDropCp: number,
 ): Promise<EncodedMove[]> {
   const fen = formatFen(position);
-  const soundMoves: { move: EncodedMove; scoreDropCp: number }[] = [];
-  for (const move of moves) {
-    const uciMove = convertToUci(move);
-    const correctedVerdict = findCorrectedVerdict(fen, uciMove);
-    // The material search rejects a lost piece far more cheaply than the engine does.
-    if (correctedVerdict ?? gainsAtLeast(position, move, -PAWN_CP, SHALLOW_DEPTH)) {
-      const { scoreDropCp } = await measureMoveLoss(cachedEngine, fen, uciMove);
-      const isCloseToBest = correctedVerdict ?? scoreDropCp <= maxDropCp;
-      if (isCloseToBest && !(await assessMoveRisk(cachedEngine, fen, uciMove))) {
-        soundMoves.push({ move, scoreDropCp });
-      }
+  const minScoreCp = (await evaluateFen(fen)) - maxDropCp;
+  // A search this small cannot tell a sound gambit from a lost pawn, so it accepts neither.
+  const estimateSoundness = async (move: EncodedMove): Promise<boolean> =>
+    findWinningReply(position, move) === null &&
+    -(await evaluateFen(inspectAfterMoves(position, [move], formatFen))) >= minScoreCp;
+
+  const soundMoves: EncodedMove[] = [];
+  for (const move of excludeBlunders(position, moves)) {
+    if (findCorrectedVerdict(fen, convertToUci(move)) ?? (await estimateSoundness(move))) {
+      soundMoves.push(move);
     }
   }
-  return soundMoves
-    .sort((first, second) => first.scoreDropCp - second.scoreDropCp)
-    .map(({ move }) => move);
+  return sortByActivity(soundMoves);
 }

@@ -4,7 +4,7 @@ import { getCenterDistance } from '../../../src/engine/geometry';
 import { generateLegalMoves } from '../../../src/engine/legalMoves';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
-import { formatFen } from '../../../src/engine/positionFen';
+import { formatFen, parseFen } from '../../../src/engine/positionFen';
 import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
 import { chooseKingReply, keepsForcedWin } from '../../../src/games/answers/bareKing';
 import { chooseTechniqueMove } from '../../../src/games/answers/matingTechnique';
@@ -20,12 +20,14 @@ export interface CatchKingOptions {
   moveCount: Range;
 }
 
-function playTechnique(position: Position): EncodedMove[] {
+/** Parses each position anew, as the checker does, because ties depend on the order of the pieces. */
+function playTechnique(fen: string): EncodedMove[] {
+  const position = parseFen(fen);
   const move = chooseTechniqueMove(position);
   const reply = inspectAfterMoves(position, [move], chooseKingReply);
   return reply === null
     ? [move]
-    : [move, reply, ...inspectAfterMoves(position, [move, reply], playTechnique)];
+    : [move, reply, ...playTechnique(inspectAfterMoves(position, [move, reply], formatFen))];
 }
 
 function countRegionSquares(position: Position): number {
@@ -45,7 +47,7 @@ export function composeCatchKing(
   const losingCheck = moves.find(
     (move) => !winningMoves.includes(move) && isCheckingMove(position, move),
   );
-  const solution = playTechnique(position);
+  const solution = playTechnique(formatFen(position));
   const moveCount = Math.ceil(solution.length / 2);
   const isValid =
     isInRange(moveCount, options.moveCount) &&

@@ -21,7 +21,7 @@ import { generateLegalMoves } from '../../../src/engine/legalMoves';
 import { convertToUci, getSquareName } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { formatFen } from '../../../src/engine/positionFen';
-import { findCheapestMove, findMatingMove } from '../../../src/games/answers/tactics';
+import { findMatingMove } from '../../../src/games/answers/tactics';
 import {
   findShieldedSquare,
   getPieceType,
@@ -73,9 +73,9 @@ function findDistractorSquare(position: Position, attacks: readonly EncodedMove[
     return null;
   }
   const shieldedSquare = findShieldedSquare(position, attacks[0]);
-  return findCheapestMove(safeSquares, (square) =>
-    square === shieldedSquare ? 0 : getKingDistance(square, getOrigin(attacks[0])),
-  );
+  const getDistance = (square: number): number =>
+    square === shieldedSquare ? 0 : getKingDistance(square, getOrigin(attacks[0]));
+  return safeSquares.sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
 
 /** Returns no threats when a check, a mate or a capture would draw the child's attention. */

@@ -1,4 +1,10 @@
-import { getCapturedType, getDestination, type EncodedMove } from '../../../src/engine/encoding';
+import {
+  getCapturedType,
+  getDestination,
+  getOrigin,
+  type EncodedMove,
+} from '../../../src/engine/encoding';
+import { getKingDistance } from '../../../src/engine/geometry';
 import { generateLegalTacticalMoves } from '../../../src/engine/legalMoves';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
@@ -53,13 +59,18 @@ function composeComparison(position: Position, comparison: Comparison): PuzzleDr
     lines = answers.map((move) => [convertToUci(move)]),
   } = comparison;
   const baselineGainCp = evaluateExchange(position, baselineMove);
+  // A capture must keep the whole prize that the child is shown.
+  const minAcceptedGainCp =
+    motif === 'capture'
+      ? evaluateExchange(position, answers[0])
+      : baselineGainCp + DECISIVE_GAIN_CP;
   const isValid =
     answers.length > 0 &&
     !position.isInCheck() &&
     (motif === 'mate' || findMatingMove(position) === null) &&
     findWinningReply(position, baselineMove) === null &&
     isUnambiguous(position, answers, {
-      minAcceptedGainCp: baselineGainCp + DECISIVE_GAIN_CP,
+      minAcceptedGainCp,
       maxRejectedGainCp: baselineGainCp,
     }) &&
     gainsAtLeast(position, baselineMove, baselineGainCp, CONFIRMATION_DEPTH);
@@ -91,11 +102,17 @@ function compareCaptures(position: Position): Comparison | null {
   return isDecisive ? { motif: 'capture', baselineMove, answers } : null;
 }
 
+/** The dots of a move preview need a square between its ends. */
+function isLongEnoughToPreview(move: EncodedMove): boolean {
+  return getKingDistance(getOrigin(move), getDestination(move)) > 1;
+}
+
 export function composeFreePieceOverTrade(position: Position): PuzzleDraft | null {
   const comparison = compareCaptures(position);
   const isMatch =
     comparison !== null &&
     evaluateExchange(position, comparison.baselineMove) === 0 &&
+    isLongEnoughToPreview(comparison.baselineMove) &&
     isDefended(position, getDestination(comparison.baselineMove)) &&
     !comparison.answers.some((move) => isDefended(position, getDestination(move)));
   return isMatch ? composeComparison(position, comparison) : null;

@@ -3,13 +3,16 @@ import { generateLegalMoves } from '../../../src/engine/legalMoves';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { formatFen } from '../../../src/engine/positionFen';
+import { findWinningReply } from '../../../src/games/answers/tactics';
 import { listUndevelopedPieces } from '../../../src/games/opening';
+import type { UciMove } from '../../../src/types/chess';
 import type { OpeningTask } from '../../../src/types/puzzle';
 import { measureBestGain, SHALLOW_DEPTH } from '../analysis/materialSearch';
-import { facesThreat, listOpeningLines } from '../analysis/openingTree';
+import { facesThreat, listOpeningLines, listPurposefulMoves } from '../analysis/openingTree';
 import { sortByActivity } from '../analysis/soundMoves';
 import { createAnswerFields } from '../answerLines';
 import type { PuzzleDraft } from '../PuzzleGroup';
+import { sortByBookFrequency } from '../sampling/openingBook';
 import { measureMaterialBalance } from '../sampling/plausibility';
 
 const KINGSIDE_CASTLING = 'e1g1';
@@ -42,6 +45,21 @@ function isWhiteQueenDeveloped({ board }: Position): boolean {
   return queenSquare !== NO_SQUARE && getRank(queenSquare) > 0;
 }
 
+/** Prefers a move that does the job badly, and then a capture or a central move that loses material. */
+function findDistractorMove(
+  position: Position,
+  tasks: readonly OpeningTask[],
+  acceptedMoves: readonly UciMove[],
+): UciMove {
+  const moves = sortByActivity(generateLegalMoves(position));
+  const candidates = [
+    ...sortByBookFrequency(position, listPurposefulMoves(position, tasks)),
+    ...moves.filter((move) => findWinningReply(position, move) !== null),
+    ...moves,
+  ];
+  return candidates.map(convertToUci).filter((move) => !acceptedMoves.includes(move))[0];
+}
+
 /** With Black to move, White's queen must have come out early. */
 export async function composeOpening(
   position: Position,
@@ -65,8 +83,6 @@ export async function composeOpening(
     return null;
   }
   const answerFields = { ...createAnswerFields(position, lines), solution: mainLine };
-  const [distractorMove] = sortByActivity(position, generateLegalMoves(position))
-    .map(convertToUci)
-    .filter((move) => !answerFields.acceptedMoves.includes(move));
+  const distractorMove = findDistractorMove(position, tasks, answerFields.acceptedMoves);
   return { type: 'opening', ...answerFields, distractorMove, tasks };
 }

@@ -25,6 +25,7 @@ import { listSoundMoves, sortByActivity } from '../analysis/soundMoves';
 import { findMateThreat, listMateDefenses } from '../analysis/threats';
 import { createAnswerFields } from '../answerLines';
 import type { PuzzleDraft } from '../PuzzleGroup';
+import { sortByBookFrequency } from '../sampling/openingBook';
 
 function composeDefense(
   position: Position,
@@ -45,7 +46,7 @@ function composeDefense(
       position,
       defenses.map((move) => [convertToUci(move)]),
     ),
-    distractorMove: convertToUci(sortByActivity(position, losingMoves)[0]),
+    distractorMove: convertToUci(sortByBookFrequency(position, sortByActivity(losingMoves))[0]),
     goal: 'defend',
     motif,
     targetSquares: targetSquares.map(getSquareName),
@@ -63,8 +64,10 @@ export async function composeScholarsMateDefense(position: Position): Promise<Pu
   }
   const defenses = await listSoundMoves(position, listMateDefenses(position), RISK_THRESHOLD_CP);
   // The solution must not give up a pawn, even where that is sound.
-  const isMainLineSafe = defenses.length > 0 && findWinningReply(position, defenses[0]) === null;
-  return isMainLineSafe ? composeDefense(position, 'scholarsMate', mateThreat, defenses) : null;
+  const mainMove = defenses.find((move) => findWinningReply(position, move) === null);
+  return mainMove === undefined
+    ? null
+    : composeDefense(position, 'scholarsMate', mateThreat, [mainMove, ...defenses]);
 }
 
 export function composeBackRankDefense(position: Position): PuzzleDraft | null {

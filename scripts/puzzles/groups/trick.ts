@@ -15,8 +15,8 @@ import {
 } from '../sampling/openingBook';
 import { createGameSampler, type ThinningOptions } from '../sampling/thinning';
 
-const CORNERED_KING_FEN = '8/8/8/8/8/8/6PP/7K w - - 0 1';
-const DEFENSE_TIER = { tier: 1, bigIdeaId: 'kingSafety', maxPerFirstMove: 7 } as const;
+const CORNERED_KING_FENS = ['8/8/8/8/8/8/6PP/7K w - - 0 1', '8/8/8/8/8/8/PP6/K7 w - - 0 1'];
+const DEFENSE_TIER = { tier: 1, bigIdeaId: 'kingSafety', maxPerFirstMove: 9 } as const;
 
 function defineTacticGroup(
   settings: GroupSettings,
@@ -42,12 +42,12 @@ export const TRICK_GROUPS: readonly PuzzleGroup[] = [
     }),
     composePuzzle: composeScholarsMateDefense,
   },
-  {
+  ...CORNERED_KING_FENS.map((baseFen) => ({
     ...DEFENSE_TIER,
-    count: 4,
-    samplePositions: createEndingSampler('k2-4 r3-8', CORNERED_KING_FEN),
+    count: 2,
+    samplePositions: createEndingSampler('k2-4 r3-8', baseFen),
     composePuzzle: composeBackRankDefense,
-  },
+  })),
   {
     ...DEFENSE_TIER,
     count: 4,

@@ -67,6 +67,16 @@ function getMoveWeight(position: Position, move: EncodedMove, repertoire: Repert
   return blocksHomePawn ? 0 : (repertoire[whiteMove] ?? 0);
 }
 
+/** Puts the usual developing moves first, so that a reveal shows one of them. */
+export function sortByBookFrequency(
+  position: Position,
+  moves: readonly EncodedMove[],
+): EncodedMove[] {
+  const getWeight = (move: EncodedMove): number =>
+    getMoveWeight(position, move, CLASSICAL_REPERTOIRE);
+  return [...moves].sort((first, second) => getWeight(second) - getWeight(first));
+}
+
 /**
  * Returns the moves that concede no material: those of `repertoire` in weighted random order, or
  * else, when the position calls for a capture or a retreat, all others, the most active first.
@@ -88,10 +98,7 @@ export function listBookMoves(
   if (bookMoves.length > 0) {
     return shuffleByWeight(random, bookMoves, getWeight);
   }
-  return sortByActivity(
-    position,
-    moves.filter((move) => getMovedType(move) !== KING && isSound(move)),
-  );
+  return sortByActivity(moves.filter((move) => getMovedType(move) !== KING && isSound(move)));
 }
 
 /** Returns the FEN of the start and after each ply. `repertoires` is indexed by color. */

@@ -98,6 +98,5 @@ function* sampleGame(
 
 /** Samples the positions of one self-play game, each with some of its pieces removed. */
 export function createGameSampler(options: ThinningOptions): PositionSampler {
-  return async (random, batchIndex) =>
-    sampleGame(await getSelfPlayGame(batchIndex), options, random);
+  return (random, seed) => sampleGame(getSelfPlayGame(seed), options, random);
 }

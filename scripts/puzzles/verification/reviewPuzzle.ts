@@ -1,6 +1,6 @@
 import { findKingSquare } from '../../../src/chess/fen';
-import { assessMoveRisk } from '../../../src/coaching/assessMoveRisk';
-import { DECIDED_SCORE_CP, RISK_THRESHOLD_CP } from '../../../src/coaching/risk/thresholds';
+import { RISK_THRESHOLD_CP } from '../../../src/coaching/risk/thresholds';
+import type { EncodedMove } from '../../../src/engine/encoding';
 import { generateLegalMoves } from '../../../src/engine/legalMoves';
 import { convertToUci } from '../../../src/engine/notation';
 import { formatFen, parseFen } from '../../../src/engine/positionFen';
@@ -10,15 +10,17 @@ import { removeCompletedTask } from '../../../src/games/opening';
 import type { UciMove } from '../../../src/types/chess';
 import type { OpeningTask } from '../../../src/types/puzzle';
 import { listPurposefulMoves, MAX_OPENING_DROP_CP } from '../analysis/openingTree';
+import { excludeBlunders } from '../analysis/soundMoves';
 import { listMateDefenses } from '../analysis/threats';
 import { listDecisionPoints, type DecisionPoint } from '../answerLines';
-import { cachedEngine } from '../cachedEngine';
 import type { Correction } from '../corrections';
 import type { PuzzleDraft } from '../PuzzleGroup';
 import type { Stockfish } from './stockfish';
 
 /** The least by which the best accepted first move must beat every rejected one. */
 const MIN_ANSWER_MARGIN_CP = 100;
+const QUICK_MATE_PLY_COUNT = 12;
+const DECIDED_SCORE_CP = 200;
 
 interface PointScores {
   bestAcceptedCp: number;
@@ -33,25 +35,23 @@ export function isReviewable(puzzle: PuzzleDraft): boolean {
 
 async function scoreBestAlternative(
   stockfish: Stockfish,
-  fen: string,
+  point: DecisionPoint,
   moves: readonly UciMove[],
 ): Promise<number> {
-  const otherMoves = generateLegalMoves(parseFen(fen))
+  const otherMoves = generateLegalMoves(parseFen(point.fen))
     .map(convertToUci)
     .filter((move) => !moves.includes(move));
-  const [bestAlternative] = await stockfish.scoreMoves(fen, otherMoves, 1);
+  const [bestAlternative] = await stockfish.scoreMoves(point, otherMoves, 1);
   return bestAlternative?.scoreCp ?? -Infinity;
 }
 
-async function scorePoint(
-  stockfish: Stockfish,
-  { fen, acceptedMoves }: DecisionPoint,
-): Promise<PointScores> {
-  const scoredMoves = await stockfish.scoreMoves(fen, acceptedMoves, acceptedMoves.length);
+async function scorePoint(stockfish: Stockfish, point: DecisionPoint): Promise<PointScores> {
+  const { acceptedMoves } = point;
+  const scoredMoves = await stockfish.scoreMoves(point, acceptedMoves, acceptedMoves.length);
   return {
     bestAcceptedCp: scoredMoves[0].scoreCp,
     worstAcceptedCp: scoredMoves[scoredMoves.length - 1].scoreCp,
-    bestRejectedCp: await scoreBestAlternative(stockfish, fen, acceptedMoves),
+    bestRejectedCp: await scoreBestAlternative(stockfish, point, acceptedMoves),
   };
 }
 
@@ -66,6 +66,10 @@ function findFault(puzzle: PuzzleDraft, ply: number, scores: PointScores): strin
       countPliesToMate(worstAcceptedCp) < plyLimit && countPliesToMate(bestRejectedCp) > plyLimit;
     return isExact ? null : 'the accepted moves are not exactly the mates';
   }
+  // With five pieces a defender can be lost in the long run; the goal is only to stop the mate.
+  if (puzzle.type === 'trick' && puzzle.goal === 'defend' && bestAcceptedCp < -DECIDED_SCORE_CP) {
+    return countPliesToMate(-worstAcceptedCp) <= QUICK_MATE_PLY_COUNT ? 'a defense fails' : null;
+  }
   if (Math.max(bestAcceptedCp, bestRejectedCp) - worstAcceptedCp >= RISK_THRESHOLD_CP) {
     return 'an accepted move is far below the best';
   }
@@ -73,26 +77,25 @@ function findFault(puzzle: PuzzleDraft, ply: number, scores: PointScores): strin
   return isMarginSmall ? 'a rejected move is as good' : null;
 }
 
-/** Judges each of `candidates` by its drop, except those that the coach would stop anyway. */
+/** Judges each of `moves` by its drop from the best move. */
 async function reviewCandidates(
   stockfish: Stockfish,
-  { fen, acceptedMoves }: DecisionPoint,
-  candidates: readonly UciMove[],
+  point: DecisionPoint,
+  moves: readonly EncodedMove[],
   maxDropCp: number,
 ): Promise<Correction[]> {
-  const scoredMoves = await stockfish.scoreMoves(fen, candidates, candidates.length);
+  const { fen, acceptedMoves } = point;
+  const candidates = excludeBlunders(parseFen(fen), moves).map(convertToUci);
+  const scoredMoves = await stockfish.scoreMoves(point, candidates, candidates.length);
   const bestScoreCp = Math.max(
     scoredMoves[0].scoreCp,
-    await scoreBestAlternative(stockfish, fen, candidates),
+    await scoreBestAlternative(stockfish, point, candidates),
   );
   const corrections: Correction[] = [];
   for (const { move, scoreCp } of scoredMoves) {
     const scoreDropCp = bestScoreCp - scoreCp;
     const isSound = scoreDropCp <= maxDropCp;
-    if (
-      isSound !== acceptedMoves.includes(move) &&
-      !(await assessMoveRisk(cachedEngine, fen, move))
-    ) {
+    if (isSound !== acceptedMoves.includes(move)) {
       corrections.push({ kind: 'overrideMove', fen, move, isSound, scoreDropCp });
     }
   }
@@ -119,25 +122,29 @@ async function reviewPoint(
   const position = parseFen(point.fen);
   if (puzzle.type === 'opening') {
     const tasks = listTasksAfter(puzzle.fen, puzzle.tasks, point.previousMoves);
-    const candidates = listPurposefulMoves(position, tasks).map(convertToUci);
-    return reviewCandidates(stockfish, point, candidates, MAX_OPENING_DROP_CP);
+    return reviewCandidates(
+      stockfish,
+      point,
+      listPurposefulMoves(position, tasks),
+      MAX_OPENING_DROP_CP,
+    );
   }
   if (puzzle.type === 'trick' && puzzle.motif === 'scholarsMate') {
-    const candidates = listMateDefenses(position).map(convertToUci);
-    return reviewCandidates(stockfish, point, candidates, RISK_THRESHOLD_CP);
+    return reviewCandidates(stockfish, point, listMateDefenses(position), RISK_THRESHOLD_CP);
   }
   const reason = findFault(puzzle, point.previousMoves.length, await scorePoint(stockfish, point));
   return reason ? [{ kind: 'excludePuzzle', fen: puzzle.fen, reason }] : [];
 }
 
-/** Returns each point on which Stockfish disagrees, over every stored position of `puzzle`. */
-export async function reviewPuzzle(
+/** Yields the corrections of each stored position of `puzzle` on which Stockfish disagrees. */
+export async function* reviewPuzzle(
   stockfish: Stockfish,
   puzzle: PuzzleDraft,
-): Promise<Correction[]> {
-  const corrections: Correction[] = [];
+): AsyncGenerator<Correction[], undefined> {
   for (const point of isReviewable(puzzle) ? listDecisionPoints(puzzle) : []) {
-    corrections.push(...(await reviewPoint(stockfish, puzzle, point)));
+    const corrections = await reviewPoint(stockfish, puzzle, point);
+    if (corrections.length > 0) {
+      yield corrections;
+    }
   }
-  return corrections;
 }

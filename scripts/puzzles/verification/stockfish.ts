@@ -3,7 +3,10 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { MATE_SCORE_CP } from '../../../src/engine/scores';
 import type { UciMove } from '../../../src/types/chess';
+import type { DecisionPoint } from '../answerLines';
 
+/** Positions after the first outnumber the puzzles, so they get a shallower search. */
+const LATER_DEPTH_REDUCTION = 3;
 const INFO_PATTERN = / multipv (\d+) score (cp|mate) (-?\d+) .* pv (\S+)/;
 
 interface ScoredMove {
@@ -14,7 +17,11 @@ interface ScoredMove {
 
 export interface Stockfish {
   /** Returns the best `lineCount` of `moves`, the best first. The result is deterministic. */
-  scoreMoves(fen: string, moves: readonly UciMove[], lineCount: number): Promise<ScoredMove[]>;
+  scoreMoves(
+    point: DecisionPoint,
+    moves: readonly UciMove[],
+    lineCount: number,
+  ): Promise<ScoredMove[]>;
   close(): void;
 }
 
@@ -27,8 +34,10 @@ export async function startStockfish(executablePath: string, depth: number): Pro
   const child = spawn(executablePath);
   await once(child, 'spawn');
   const outputLines = createInterface({ input: child.stdout })[Symbol.asyncIterator]();
+  const resultsByCommands = new Map<string, ScoredMove[]>();
 
-  async function readSearchResult(): Promise<ScoredMove[]> {
+  async function runSearch(commands: string): Promise<ScoredMove[]> {
+    child.stdin.write(`${commands}\n`);
     const scoredMoves: ScoredMove[] = [];
     for (let line = await outputLines.next(); !line.done; line = await outputLines.next()) {
       if (line.value.startsWith('bestmove')) {
@@ -44,18 +53,21 @@ export async function startStockfish(executablePath: string, depth: number): Pro
   }
 
   return {
-    async scoreMoves(fen, moves, lineCount) {
+    async scoreMoves({ fen, previousMoves }, moves, lineCount) {
       if (moves.length === 0) {
         return [];
       }
+      const pointDepth =
+        previousMoves.length > 0 ? Math.max(1, depth - LATER_DEPTH_REDUCTION) : depth;
       const commands = [
         'ucinewgame',
         `setoption name MultiPV value ${lineCount}`,
         `position fen ${fen}`,
-        `go depth ${depth} searchmoves ${moves.join(' ')}`,
-      ];
-      child.stdin.write(`${commands.join('\n')}\n`);
-      return readSearchResult();
+        `go depth ${pointDepth} searchmoves ${moves.join(' ')}`,
+      ].join('\n');
+      const result = resultsByCommands.get(commands) ?? (await runSearch(commands));
+      resultsByCommands.set(commands, result);
+      return result;
     },
     close() {
       child.stdin.end('quit\n');
