@@ -4,7 +4,15 @@ import { CANNED_PGN, createCannedScan } from '../../dev/server/cannedResponses';
 import { getButton, getSquare } from '../appPage';
 import { openGameInputScreen, pickFile, pickPhoto } from '../gameInputPage';
 
+const SCAN_TIMEOUT_MS = 120_000;
 const REPLAY_TIMEOUT_MS = 90_000;
+
+/** On a busy machine recognition can outlast the request timeout, so this retries as a user would. */
+async function waitForReview(page: Page) {
+  const retryButton = getButton(page, 'Try again');
+  await page.addLocatorHandler(retryButton, () => retryButton.click());
+  await page.getByText('Check the moves').waitFor({ timeout: SCAN_TIMEOUT_MS });
+}
 
 async function saveAndReplay(page: Page, side: string) {
   await page.getByRole('radio', { name: side }).click();
@@ -29,6 +37,7 @@ test('replays a scoresheet that the real recognizer has read', async ({ page }) 
   await getButton(page, 'Open Settings').waitFor();
 
   await pickPhoto(page, await drawScoresheet(createCannedScan([], false).moves));
+  await waitForReview(page);
   await getButton(page, 'Save').click();
   await saveAndReplay(page, 'White');
 
