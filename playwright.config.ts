@@ -14,6 +14,7 @@ export default defineConfig({
   // The first page load waits for Metro to build the bundle.
   timeout: 300_000,
   expect: { timeout: 60_000 },
+  fullyParallel: true,
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,

@@ -24,9 +24,9 @@ function listControls(element = screen.root): (typeof screen.root)[] {
   if (element.props.onClick && typeof element.type === 'string') {
     return [element];
   }
-  return element.children
-    .filter((child: unknown) => typeof child !== 'string')
-    .flatMap((child: typeof element) => listControls(child));
+  return element.children.flatMap((child) =>
+    typeof child === 'string' ? [] : listControls(child),
+  );
 }
 
 function hasControl(pattern: RegExp) {
