@@ -1,8 +1,8 @@
 import PQueue from 'p-queue';
 import { RequestError } from '../RequestError';
 
-/** Includes the time in the queue. */
-const SYNTHESIS_TIMEOUT_MS = 7000;
+/** Includes the time in the queue, and leaves an overloaded host 3 s of the app's timeout. */
+const SYNTHESIS_TIMEOUT_MS = 5000;
 
 /** Returns mp3. */
 export type SpeechSynthesizer = (text: string, signal?: AbortSignal) => Promise<Buffer>;
