@@ -39,7 +39,7 @@ async function hasRiskyAnswer(draft: PuzzleDraft): Promise<boolean> {
   return false;
 }
 
-/** Composes again after each round of corrections, exactly as a later run will with them saved. */
+/** Composes again after each round of corrections, until the reviewer has none left. */
 async function composeReviewedDraft(
   group: PuzzleGroup,
   position: Position,
