@@ -33,7 +33,7 @@ test('captures Home and the gate', async ({ page }) => {
 
 test('captures a failed read', async ({ page }) => {
   await page.addInitScript(() => localStorage.setItem('persist:pawnderly', '{'));
-  await page.goto('/');
+  await openApp(page);
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'storage-read-failure');
 });

@@ -109,6 +109,12 @@ test('praises taking a free piece', () => {
   expect(game.moves.at(-1)?.goodThinking).toBe('freeCapture');
 });
 
+test('does not praise a recapture as a free piece', () => {
+  const game = attemptMove(buildLiveGame({ moves: 'd2d4 e7e6 b1c3 f8b4 a2a3 b4c3' }), 'b2c3', null);
+
+  expect(game.moves.at(-1)?.goodThinking).toBeUndefined();
+});
+
 test('does not praise two moves in a row', () => {
   const praisedGame = attemptMove(buildLiveGame({ moves: 'e2e4 e7e5 g1f3 d8g5' }), 'f3g5', null);
   const repliedGame = reduceLiveGame(praisedGame, {

@@ -1,4 +1,5 @@
 import { parsePlacement } from '../../chess/fen';
+import { parseUciMove } from '../../chess/uci';
 import type { Square, UciMove } from '../../types/chess';
 import type { MoveRisk, Stop } from '../../types/game';
 import type { GoodThinking, LiveGame, WrongTap } from '../../types/liveGame';
@@ -36,11 +37,19 @@ function updateStop(game: LiveGame, stop: Stop, changes: Partial<Stop>): LiveGam
   };
 }
 
+/** A recapture only completes a trade, so its prize is not free. */
+function isRecapture({ moves }: LiveGame, move: UciMove): boolean {
+  const lastMove = moves.at(-1);
+  return lastMove?.captured ? parseUciMove(lastMove.uci).to === parseUciMove(move).to : false;
+}
+
 function findPraise(game: LiveGame, move: UciMove): GoodThinking | undefined {
   const hasRecentPraise = game.moves
     .slice(-PRAISE_COOLDOWN_PLY_COUNT)
     .some((playedMove) => playedMove.goodThinking);
-  return hasRecentPraise ? undefined : (detectGoodThinking(game.fen, move) ?? undefined);
+  return hasRecentPraise || isRecapture(game, move)
+    ? undefined
+    : (detectGoodThinking(game.fen, move) ?? undefined);
 }
 
 /** The risk rule knows only checkmate, so a move that wins a small game can look risky to it. */
