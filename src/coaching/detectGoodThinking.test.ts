@@ -9,6 +9,7 @@ test.each([
   ['moving an attacked piece away', 'savedPiece', ATTACKED_KNIGHT_FEN, 'd5c3'],
   ['defending an attacked piece', 'savedPiece', ATTACKED_KNIGHT_FEN, 'e2e4'],
   ['leaving a piece attacked', null, ATTACKED_KNIGHT_FEN, 'a2a3'],
+  ['a check that leaves a piece attacked', null, '3r3k/8/8/3N4/8/8/8/1K4R1 w - - 0 1', 'g1h1'],
   ['a move when nothing was attacked', null, '4k3/8/8/8/8/8/8/4K2R w K - 0 1', 'h1h2'],
 ])('classifies %s as %s', (_name, expected, fen, move) => {
   expect(detectGoodThinking(fen, move)).toBe(expected);

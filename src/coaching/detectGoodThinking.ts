@@ -30,5 +30,9 @@ export function detectGoodThinking(fen: string, uciMove: UciMove): GoodThinking 
     return 'freeCapture';
   }
   const wasEndangered = leavesPieceEndangered(position, NO_MOVE);
-  return wasEndangered && !leavesPieceEndangered(position, move) ? 'savedPiece' : null;
+  // A check only postpones the capture, although no capture is legal during it.
+  const givesCheck = inspectAfterMoves(position, [move], () => position.isInCheck());
+  return wasEndangered && !givesCheck && !leavesPieceEndangered(position, move)
+    ? 'savedPiece'
+    : null;
 }

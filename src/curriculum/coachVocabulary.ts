@@ -38,7 +38,7 @@ export const ALLOWED_WORDS: ReadonlySet<string> = new Set([
     danger did do does even every everyone fair find first for found free friend from game get gets
     give gives good great guard guarded guards happy has have he help helps her here him hooray how
     i idea in is it it's its just keep keeps let's little look looking looks lovely make makes more
-    my nice no nobody not now of on one out piece pieces protect protects put puts really remember
+    my nice no nobody now of on one out piece pieces protect protects put puts really remember
     safe safely safer safety save saved saves see she smaller so something square stay stays strong
     super team that that's the their them there they think thinking this time to too trouble two
     very was watch way we well what why with wonderful wow yes you your`),

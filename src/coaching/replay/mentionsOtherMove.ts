@@ -5,6 +5,9 @@ import type { MoveFacts } from './moveFacts';
 
 /** Phrases that hold a move word but describe no move. */
 const NEUTRAL_PHRASES = /\b((that|this) move|(cannot|can't|nobody can) take)\b/g;
+/** Phrases that deny the move, or give the action to the opponent. */
+const CONTRARY_PHRASES =
+  /\b(cannot|can't|nobody can) (take their|move)\b|\b(they|their (?!move)\w+) (can )?attacks?\b/;
 const CONJUNCTIONS = / (?:and|so|because) /;
 const ACTION_WORDS = new Set([...MOVE_WORDS.motion, ...MOVE_WORDS.capture]);
 
@@ -62,6 +65,9 @@ function hasOtherActor(words: readonly string[], facts: MoveFacts): boolean {
 
 /** `phrase` is lower-case words separated by single spaces. */
 export function mentionsOtherMove(phrase: string, facts: MoveFacts): boolean {
+  if (CONTRARY_PHRASES.test(phrase)) {
+    return true;
+  }
   const clauses = phrase.replaceAll(NEUTRAL_PHRASES, '').split(CONJUNCTIONS);
   return clauses
     .map((clause) => clause.split(' '))

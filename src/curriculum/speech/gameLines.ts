@@ -34,7 +34,7 @@ export const GAME_LINES = {
   'game.praise.savedPiece.3': 'Good looking! You rescued your piece.',
   'game.praise.savedPiece.4': 'They attacked, and you noticed. Well done!',
   'game.praise.freeCapture.1': 'You found a free piece. Sharp eyes!',
-  'game.praise.freeCapture.2': 'Nobody was guarding it, and you saw that!',
+  'game.praise.freeCapture.2': 'It was safe to take, and you saw that!',
   'game.praise.freeCapture.3': 'You took that one for free!',
   'game.praise.freeCapture.4': 'You spotted a free piece, all by yourself!',
   'game.praise.castled.1': 'You castled! Your king is tucked up safe.',

@@ -45,5 +45,7 @@ export const REPLAY_LINES = {
   'replay.highlight.check': 'You found a strong check. Great looking!',
   'replay.highlight.attack': 'You found a strong attack. Great thinking!',
   'replay.highlight.quiet': 'You chose a good, safe move. Great thinking!',
+  'replay.offerReveal': 'Have a go! If you get stuck, tap the eye.',
+  'replay.offerExit': 'Tap the green tick to carry on.',
   'replay.finished': 'That was your game. Thank you for watching with me!',
 };
