@@ -17,6 +17,8 @@ export interface MoveTask {
   kind: 'move';
   /** Every move that answers the prompt. The hint and the reveal use the first. */
   acceptedMoves: readonly UciMove[];
+  /** Set when the prompt names the destination, so that a tap on it alone is no answer. */
+  requiresPieceSelection?: boolean;
   /** Played automatically after the answer. */
   followUpMoves?: readonly UciMove[];
 }

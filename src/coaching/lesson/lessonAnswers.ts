@@ -86,6 +86,9 @@ function handleMove(state: LessonState, task: MoveTask, move: UciMove): LessonSt
 
 /** A child who is asked "where" or "which" often taps only the destination, so that counts as the move. */
 function handleTargetTap(state: LessonState, task: MoveTask, to: Square): LessonState {
+  if (task.requiresPieceSelection) {
+    return { ...state, lineIds: ['lesson.selectPiece'] };
+  }
   const { fen } = state.position;
   const acceptedMove = task.acceptedMoves.find((move) => parseUciMove(move).to === to);
   const { from } = parseUciMove(acceptedMove ?? task.acceptedMoves[0]);

@@ -39,6 +39,7 @@ export const CHECK_LESSON = {
       fen: '3r2k1/5ppp/8/8/B7/8/5PPP/6K1 b - - 0 1',
       introMove: 'd8d1',
       acceptedMoves: ['a4d1'],
+      requiresPieceSelection: true,
       prompt: 'Your king is in check, and cannot run! Who can take the attacker?',
       hint: 'Your bishop wants to help. What can she see?',
       praise: 'You took the attacker. Your king says thank you!',

@@ -32,6 +32,7 @@ export const THREATS_LESSON = {
       introMove: 'f6e4',
       promptMarks: { arrows: [{ from: 'e4', to: 'c3', kind: 'threat' }] },
       acceptedMoves: ['g2e4'],
+      requiresPieceSelection: true,
       prompt: 'Their knight attacks your rook! Who can take that knight?',
       hint: 'Your rook has a friend. What can your bishop see?',
       praise: 'You took the attacker. No more danger!',

@@ -20,6 +20,13 @@ import { scheduleNewlyFailedStops } from '../../store/miniGameThunks';
 import type { Stop } from '../../types/game';
 import { fetchExplanation } from './languageModelRequests';
 import { useRecordSaver } from './useRecordSaver';
+import type { SpeechLineId } from '../../curriculum/speechLines';
+
+/** The phases that wait for the child. */
+const PROMPT_LINE_IDS: Partial<Record<ReplayState['phase'], SpeechLineId[]>> = {
+  awaitingTry: ['replay.question', 'replay.offerReveal'],
+  finished: ['replay.offerExit'],
+};
 
 interface Replay {
   state: ReplayState;
@@ -96,7 +103,8 @@ export function useReplay(initialState: ReplayState): Replay {
     key: state.cueIndex,
     // A seek can end before its own line does.
     isQueued: state.phase === 'announcingMistake' || state.phase === 'announcingHighlight',
-    idleTimeoutMs: isAwaitingTry ? undefined : null,
+    promptLines: PROMPT_LINE_IDS[state.phase],
+    idleTimeoutMs: state.phase in PROMPT_LINE_IDS ? undefined : null,
     onEnd: () => setEndedCueIndex(state.cueIndex),
   });
 
