@@ -21,6 +21,12 @@ test('offers the puzzle on the next morning, before 24 hours have passed', () =>
   expect(listDuePuzzles(NEW_REVIEWS, createDate(2, 7))).toMatchObject([{ id: STOP.id }]);
 });
 
+test('removes a stop that a second try solves', () => {
+  expect(scheduleFailedStops(NEW_REVIEWS, [{ ...STOP, childSolved: true }], createDate(1))).toEqual(
+    [],
+  );
+});
+
 test('returns a solved puzzle after 3 days and then after 7', () => {
   const afterFirstReview = recordReviewScore(NEW_REVIEWS, STOP.id, 3, createDate(2, 9));
   const afterSecondReview = recordReviewScore(afterFirstReview, STOP.id, 2, createDate(5, 9));

@@ -42,7 +42,9 @@ export function scheduleFailedStops(
   stops: readonly Stop[],
   now: Date,
 ): ScheduledReview[] {
-  const nextReviews = [...reviews];
+  // In a replay, a second try can solve a stop that the first try scheduled.
+  const solvedIds = stops.filter((stop) => stop.childSolved).map((stop) => stop.id);
+  const nextReviews = reviews.filter(({ puzzle }) => !solvedIds.includes(puzzle.id));
   for (const stop of stops) {
     const isScheduled = nextReviews.some(({ puzzle }) => puzzle.fen === stop.fen);
     if (stop.completed && !stop.childSolved && !isScheduled) {

@@ -12,11 +12,19 @@ export function saveGameRecord(record: GameRecord): AppThunk<Promise<void>> {
   };
 }
 
-/** Rejects when the read fails. An invalid record is omitted, and left untouched in storage. */
-export function loadGameRecords(entries: readonly GameEntry[]): AppThunk<Promise<GameRecord[]>> {
+/**
+ * Rejects when the read fails. An invalid record is omitted, and left untouched in storage.
+ * A record whose JSON lacks `requiredText` is omitted without the cost of parsing it.
+ */
+export function loadGameRecords(
+  entries: readonly GameEntry[],
+  requiredText = '',
+): AppThunk<Promise<GameRecord[]>> {
   return async (_dispatch, _getState, { storage }) => {
     const rows = await storage.multiGet(entries.map(formatGameKey));
-    return rows.map(([, json]) => parseGameRecord(json ?? '')).filter((record) => record !== null);
+    return rows
+      .map(([, json]) => (json?.includes(requiredText) ? parseGameRecord(json) : null))
+      .filter((record) => record !== null);
   };
 }
 

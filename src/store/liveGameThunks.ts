@@ -53,7 +53,10 @@ export function applyLiveGameEvent(event: LiveGameEvent): AppThunk {
 function recordGame(game: LiveGame, result: GameResult): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const record = convertToGameRecord(game, result);
-    await dispatch(saveGameRecord(record));
+    const isNeverPlayed = result === 'unfinished' && game.moves.length === 0;
+    if (!isNeverPlayed) {
+      await dispatch(saveGameRecord(record));
+    }
     if (selectLiveGame(getState(), game.profileId)?.id === game.id) {
       dispatch(
         gameRecorded({

@@ -77,7 +77,11 @@ test('counts a game, its level change and its reward once after a kill at any wr
   const relaunchedStores = await Promise.all(snapshots.map(launchStore));
   await Promise.all(relaunchedStores.map(winLiveGame));
 
-  expect(relaunchedStores.map(summarizeProgress)).toEqual(Array(3).fill(PROGRESS_AFTER_WIN));
+  expect(relaunchedStores.map(summarizeProgress)).toEqual([
+    PROGRESS_AFTER_WIN,
+    PROGRESS_AFTER_WIN,
+    PROGRESS_AFTER_WIN,
+  ]);
 });
 
 test('counts a game once when it is recorded twice at the same time', async () => {
@@ -87,6 +91,16 @@ test('counts a game once when it is recorded twice at the same time', async () =
   await Promise.all([store.dispatch(recordFinishedGames()), store.dispatch(recordFinishedGames())]);
 
   expect(summarizeProgress(store)).toEqual(PROGRESS_AFTER_WIN);
+});
+
+test('does not save a game that is replaced before its first move', async () => {
+  const store = await launchStore(await createStorageBeforeWin());
+  await seedLiveGame()(store);
+
+  store.dispatch(applyLiveGameEvent({ type: 'resigned', result: 'unfinished' }));
+  await store.dispatch(recordFinishedGames());
+
+  expect(summarizeProgress(store).gameCount).toBe(1);
 });
 
 test('reports a full disk', async () => {

@@ -22,7 +22,9 @@ export function saveExternalGame(
 ): AppThunk<Promise<SaveOutcome>> {
   return async (dispatch, getState, { clock, createUuid }) => {
     const profileId = selectActiveProfile(getState()).id;
-    const records = await dispatch(loadGameRecords(selectGameEntries(getState(), profileId)));
+    const records = await dispatch(
+      loadGameRecords(selectGameEntries(getState(), profileId), finalFen),
+    );
     const duplicate = records.find(
       ({ game }) =>
         game.childColor === childColor && parseStoredPgn(game.pgn).sanMoves.join() === moves.join(),

@@ -52,7 +52,7 @@ function createExample(game: Game, position: AnnotatedPosition, stop?: Stop): Re
   return {
     ...position,
     gameId: game.id,
-    playedAt: game.playedAt,
+    playedAt: stop?.createdAt ?? game.playedAt,
     childColor: game.childColor,
     stop: stop ? { id: stop.id, childSolved: stop.childSolved } : null,
   };

@@ -129,7 +129,7 @@ export function ProfileForm({
         {draft.levelMode === 'manual' && (
           <LevelStepper level={draft.level} onChange={(level) => updateDraft({ level })} />
         )}
-        {draft.levelMode === 'auto' && !profileId && (
+        {!profileId && (
           <ExperiencePicker
             value={draft.experience}
             onChange={(experience) => updateDraft({ experience })}

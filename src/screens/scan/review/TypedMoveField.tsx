@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { matchTypedMove } from '../../../scoresheet/matchTypedMove';
 import { IconButton } from '../../../ui/components/IconButton';
 import { TextField } from '../../../ui/components/TextField';
-import { SPACING } from '../../../ui/tokens';
+import { SIZE, SPACING } from '../../../ui/tokens';
 import { describeMoveError } from './describeMove';
 
 interface TypedMoveFieldProps {
@@ -14,7 +14,6 @@ interface TypedMoveFieldProps {
 }
 
 const MAX_TEXT_LENGTH = 20;
-const BUTTON_SIZE = 44;
 
 export function TypedMoveField({ fen, onSubmit }: TypedMoveFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +49,7 @@ export function TypedMoveField({ fen, onSubmit }: TypedMoveFieldProps): ReactEle
           glyph='check'
           tone='primary'
           label={t('scan.editor.submit')}
-          size={BUTTON_SIZE}
+          size={SIZE.adultTarget}
           disabled={text === ''}
           onPress={submitText}
           style={styles.button}
