@@ -2,13 +2,12 @@ import { ALPHABET, type Frame } from '../../server/src/scan/recognition/frames';
 
 /** Builds recognizer output. Each entry is one frame, shared equally between its characters. */
 export function createFrames(entries: string[]): Frame[] {
-  return entries.map((characters) => ({
-    probabilities: Float32Array.from(
+  return entries.map((characters) =>
+    Float32Array.from(
       ALPHABET,
       (character) => Number(characters.includes(character)) / characters.length,
     ),
-    features: Float32Array.from(ALPHABET, (character) => Number(characters.includes(character))),
-  }));
+  );
 }
 
 /** Builds the frames of a cell. Brackets mark an unclear character, as in "[ab]3". */

@@ -15,7 +15,7 @@ TEXT_HEIGHT = 38
 TEXT_TOP = ROW_TOP + 11
 MIN_COMPONENT_AREA = 20
 MAX_GLYPH_WIDTH = 1.1 * ROW_HEIGHT
-LETTER_FORM_PROBABILITY = 0.45
+LETTER_FORM_PROBABILITY = 0.55
 FILES = "abcdefgh"
 RANKS = "12345678"
 
@@ -114,7 +114,11 @@ def generate_move_text() -> str:
     (prefix,) = random.choices(prefixes, weights=[20, 12, 36, 20, 10, 2])
     (suffix,) = random.choices(["", "+", "=Q"], weights=[88, 11, 1])
     move = prefix + random.choice(FILES) + random.choice(RANKS) + suffix
-    (text,) = random.choices([move, "O-O", "O-O-O", "1-O", "O-1"], weights=[96, 1, 1, 1, 1])
+    fixed_text = random.choice(["O-O", "O-O-O", "1-O", "O-1"])
+    number = random.choice("1112223456") + random.choice(RANKS + "O")
+    file_index = random.randrange(len(FILES) - 1)
+    short_capture = random.choice(["", "x"]).join(random.sample(FILES[file_index:][:2], k=2))
+    (text,) = random.choices([move, fixed_text, number, short_capture], weights=[82, 4, 10, 4])
     return text
 
 

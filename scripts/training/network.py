@@ -44,12 +44,11 @@ class Recognizer(nn.Module):
         )
         self.classifier = nn.Linear(FEATURE_COUNT, len(ALPHABET))
 
-    def forward(self, ink: torch.Tensor) -> tuple[torch.Tensor, torch.Tensor]:
-        """Maps (batch, 1, height, width) to each frame's class log-probabilities and features."""
+    def forward(self, ink: torch.Tensor) -> torch.Tensor:
+        """Maps (batch, 1, height, width) to log-probabilities (batch, frame, class)."""
         # The square root brings faint pencil closer to black ink.
         compressed = torch.sqrt(ink + 0.01) - 0.1
         features = self.projection(self.image_layers(compressed).flatten(1, 2))
         for layer in self.context_layers:
             features = features + layer(features)
-        features = features.transpose(1, 2)
-        return self.classifier(features).log_softmax(dim=2), features
+        return self.classifier(features.transpose(1, 2)).log_softmax(dim=2)

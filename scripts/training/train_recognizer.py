@@ -78,7 +78,7 @@ def calculate_loss(model: Recognizer, samples: list[Sample]) -> torch.Tensor:
     images, texts = zip(*samples, strict=True)
     row = np.hstack(images)
     row = np.pad(row, ((0, 0), (0, BATCH_WIDTH - row.shape[1])))
-    log_probabilities, _ = model(torch.from_numpy(row)[None, None])
+    log_probabilities = model(torch.from_numpy(row)[None, None])
     frame_counts = [image.shape[1] // FRAME_WIDTH for image in images]
     frames = pad_sequence(log_probabilities[0, : sum(frame_counts)].split(frame_counts))
     targets = torch.tensor([ALPHABET.index(character) for character in "".join(texts)])
@@ -93,14 +93,13 @@ def get_learning_rate(step: int, step_count: int) -> float:
 
 
 def export_model(model: Recognizer, output_path: Path) -> None:
-    outputs = ["logProbabilities", "features"]
     torch.onnx.export(
         model.eval(),
         (torch.zeros(1, 1, INPUT_HEIGHT, BATCH_WIDTH),),
         output_path,
         input_names=["ink"],
-        output_names=outputs,
-        dynamic_axes={"ink": {3: "width"}} | {name: {1: "frames"} for name in outputs},
+        output_names=["logProbabilities"],
+        dynamic_axes={"ink": {3: "width"}, "logProbabilities": {1: "frames"}},
         dynamo=False,
     )
 
@@ -148,5 +147,5 @@ if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("cell_directory", type=Path)
     parser.add_argument("output_path", type=Path)
-    parser.add_argument("--step-count", type=int, default=30_000)
+    parser.add_argument("--step-count", type=int, default=16_500)
     train_model(**vars(parser.parse_args()))

@@ -1,10 +1,11 @@
-import type { MoveDetail, ScanResponse } from '../../../contract/scan';
+import { DOUBTFUL_CONFIDENCE, type MoveDetail, type ScanResponse } from '../../../contract/scan';
 import { RequestError } from '../RequestError';
 import { findColumns } from './grid/findColumns';
 import { findTables } from './grid/findTables';
 import { findUprightTable } from './grid/findUprightTable';
 import { ROW_HEIGHT, type Table } from './grid/flattenTable';
 import { type Cell, listCells } from './grid/listCells';
+import { selectGameTokens } from './grid/selectGameTokens';
 import { decodePhoto } from './image/decodePhoto';
 import type { GrayImage } from './image/GrayImage';
 import { parseSanMoves } from './parseSanMoves';
@@ -46,8 +47,9 @@ export async function readScoresheet(
 ): Promise<ScanResponse> {
   const confirmedMoves = parseSanMoves(request.confirmedMoves);
   const photo = await decodePhoto(request.jpeg);
-  const { table, tokens } =
+  const { table, tokens: allTokens } =
     (await findUprightTable(recognize, findTables(photo))) ?? throwNoScoresheet('no ruled rows');
+  const tokens = selectGameTokens(allTokens);
   const cells = listCells(table, findColumns(table, tokens), tokens);
   if (cells.length === 0) {
     throwNoScoresheet('no column of moves');
@@ -57,8 +59,8 @@ export async function readScoresheet(
   const beamWidth = Math.min(MAX_BEAM_WIDTH, HYPOTHESIS_BUDGET / cells.length);
   const game = decodeGame(scoredCells, confirmedMoves, beamWidth);
   const moves = describeMoves(game, scoredCells, confirmedMoves);
-  if (moves.length === 0) {
-    throwNoScoresheet('no start of a game');
+  if (moves.every(({ confidence }) => confidence < DOUBTFUL_CONFIDENCE)) {
+    throwNoScoresheet('no legible game');
   }
 
   // Writing that resembles moves but is not in the game, such as a lost block, counts as wrong.

@@ -49,8 +49,8 @@ function listRidgePoints(ink: GrayImage): Point[] {
 
 /** Projects the points along `family`. Sharpness peaks when each ruling line falls in one bin. */
 function measureSharpness(
-  xs: number[],
-  ys: number[],
+  xs: Float64Array,
+  ys: Float64Array,
   { slope, convergence }: LineFamily,
   binsPerUnit: number,
 ): number {
@@ -58,14 +58,14 @@ function measureSharpness(
   for (let index = 0; index < xs.length; index++) {
     const intercept = (ys[index] - slope * xs[index]) / (1 + convergence * xs[index]);
     const position = intercept * binsPerUnit + histogram.length / 2;
-    const bin = Math.floor(position);
+    const bin = position | 0;
     histogram[bin] += bin + 1 - position;
     histogram[bin + 1] += position - bin;
   }
   let sharpness = 0;
   for (let bin = 3; bin < histogram.length; bin++) {
-    sharpness +=
-      (histogram[bin] + histogram[bin - 1] - histogram[bin - 2] - histogram[bin - 3]) ** 2;
+    const step = histogram[bin] + histogram[bin - 1] - histogram[bin - 2] - histogram[bin - 3];
+    sharpness += step * step;
   }
   return sharpness;
 }
@@ -77,8 +77,8 @@ function findLineFamily(ink: GrayImage): LineFamily {
     const { slope, convergence } = best;
     const stride = Math.ceil(points.length / pointCount);
     const sample = points.filter((_, index) => index % stride === 0);
-    const xs = sample.map((point) => point.x);
-    const ys = sample.map((point) => point.y);
+    const xs = Float64Array.from(sample, (point) => point.x);
+    const ys = Float64Array.from(sample, (point) => point.y);
     const candidates = createRange(-slopeSteps, slopeSteps + 1).flatMap((slopeIndex) =>
       createRange(-convergenceSteps, convergenceSteps + 1).map((convergenceIndex) => ({
         slope: slope + (slopeIndex * SLOPE_STEP) / binsPerUnit,

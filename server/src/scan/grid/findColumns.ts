@@ -1,29 +1,29 @@
 import type { Span } from '../image/GrayImage';
 import type { MoveToken } from '../recognition/findMoveTokens';
 import { createRange, findMaximum } from '../statistics';
+import { listOccupiedRows } from './selectGameTokens';
+import { findFirstColumn } from './findFirstColumn';
 import { findVerticalRules } from './findVerticalRules';
 import { ROW_HEIGHT, type Table } from './flattenTable';
 
 /** Rules are sought in at least this many rows, so that tall letters are not taken for them. */
 const MIN_RULE_ROW_COUNT = 10;
 /** A column either starts with the game, in its first rows, or has moves in several rows. */
-const STARTING_ROW_COUNT = 2;
+const STARTING_ROW_COUNT = 3;
 const MIN_OCCUPIED_ROW_COUNT = 4;
-const MIN_COLUMN_WIDTH = ROW_HEIGHT;
+/** Relative to the column with the most moves. */
+const MIN_WIDTH_RATIO = 0.55;
 const MAX_COLUMN_WIDTH = 8 * ROW_HEIGHT;
 /** A span of ordinary width is two columns only when this share of its rows holds two moves. */
 const MIN_DIVIDED_ROW_RATIO = 0.35;
-const TEXT_MARGIN = 1.5 * ROW_HEIGHT;
+const LEFT_TEXT_MARGIN = 1.1 * ROW_HEIGHT;
+const RIGHT_TEXT_MARGIN = 1.3 * ROW_HEIGHT;
 
 function selectTokens(tokens: MoveToken[], { left, right }: Span): MoveToken[] {
   return tokens.filter((token) => {
     const center = (token.left + token.right) / 2;
     return center >= left && center < right;
   });
-}
-
-function listOccupiedRows(tokens: MoveToken[]): number[] {
-  return [...new Set(tokens.map(({ row }) => row))].sort((first, second) => first - second);
 }
 
 /** Counts the rows with a move on both sides of `x`, less the moves that `x` would cut. */
@@ -34,24 +34,38 @@ function countDividedRows(tokens: MoveToken[], x: number): number {
   return leftRows.filter((row) => rightRows.includes(row)).length - cutTokens.length;
 }
 
-/** Returns the x that divides the most rows, in the middle of the widest such gap. */
-function findDivider(tokens: MoveToken[]): number {
-  const edges = tokens
+/** Lists the middle of each gap between the ends of tokens, the widest gap first. */
+function listGapCenters(tokens: MoveToken[]): number[] {
+  const ends = tokens
     .flatMap(({ left, right }) => [left, right])
     .sort((first, second) => first - second);
-  const gaps = edges
+  return ends
     .slice(1)
-    .map((right, index) => ({ center: (edges[index] + right) / 2, width: right - edges[index] }))
-    .sort((first, second) => second.width - first.width);
-  return findMaximum(gaps, ({ center }) => countDividedRows(tokens, center)).center;
+    .map((right, index) => ({ center: (ends[index] + right) / 2, width: right - ends[index] }))
+    .sort((first, second) => second.width - first.width)
+    .map(({ center }) => center);
+}
+
+function splitSpan({ left, right }: Span, x: number): Span[] {
+  return [
+    { left, right: x },
+    { left: x, right },
+  ];
+}
+
+function trimSpan({ left, right }: Span, tokens: MoveToken[]): Span {
+  const textLeft = Math.min(...tokens.map((token) => token.left));
+  const textRight = Math.max(...tokens.map((token) => token.right));
+  return {
+    left: Math.max(left, textLeft - LEFT_TEXT_MARGIN),
+    right: Math.min(right, textRight + RIGHT_TEXT_MARGIN),
+  };
 }
 
 function isMoveColumn(span: Span, tokens: MoveToken[], firstRow: number): boolean {
   const rows = listOccupiedRows(selectTokens(tokens, span));
-  const startsWithGame = rows.some((row) => row >= firstRow && row < firstRow + STARTING_ROW_COUNT);
   return (
-    span.right - span.left >= MIN_COLUMN_WIDTH &&
-    (startsWithGame || rows.length >= MIN_OCCUPIED_ROW_COUNT)
+    rows.length >= MIN_OCCUPIED_ROW_COUNT || rows.some((row) => row < firstRow + STARTING_ROW_COUNT)
   );
 }
 
@@ -59,25 +73,33 @@ function isMoveColumn(span: Span, tokens: MoveToken[], firstRow: number): boolea
 function divideRuledSpan(ruledSpan: Span, allTokens: MoveToken[], firstRow: number): Span[] {
   const minRatio = ruledSpan.right - ruledSpan.left > MAX_COLUMN_WIDTH ? 0 : MIN_DIVIDED_ROW_RATIO;
 
-  function divideSpan({ left, right }: Span): Span[] {
-    const tokens = selectTokens(allTokens, { left, right });
-    const divider = findDivider(tokens);
-    const halves = [
-      { left, right: divider },
-      { left: divider, right },
-    ];
-    const isDivided =
-      countDividedRows(tokens, divider) > minRatio * listOccupiedRows(tokens).length &&
-      halves.every((half) => isMoveColumn(half, tokens, firstRow));
-    if (isDivided) {
-      return halves.flatMap(divideSpan);
+  function divideSpan(span: Span): Span[] {
+    const tokens = selectTokens(allTokens, span);
+    const minRowCount = minRatio * listOccupiedRows(tokens).length;
+    const dividers = listGapCenters(tokens).filter(
+      (x) =>
+        countDividedRows(tokens, x) > minRowCount &&
+        splitSpan(span, x).every((half) => isMoveColumn(half, tokens, firstRow)),
+    );
+    if (dividers.length === 0) {
+      return [trimSpan(span, tokens)];
     }
-    const textLeft = Math.min(...tokens.map((token) => token.left)) - TEXT_MARGIN;
-    const textRight = Math.max(...tokens.map((token) => token.right)) + TEXT_MARGIN;
-    return [{ left: Math.max(left, textLeft), right: Math.min(right, textRight) }];
+    const divider = findMaximum(dividers, (x) => countDividedRows(tokens, x));
+    return splitSpan(span, divider).flatMap(divideSpan);
   }
 
   return isMoveColumn(ruledSpan, allTokens, firstRow) ? divideSpan(ruledSpan) : [];
+}
+
+/** Lists the spans between vertical rules that are wide enough for moves. */
+function listRuledSpans(table: Table, tokens: MoveToken[], rows: number[]): Span[] {
+  const endRow = Math.min(table.rowCount, rows[0] + Math.max(rows.length, MIN_RULE_ROW_COUNT));
+  const edges = [0, ...findVerticalRules(table, createRange(rows[0], endRow)), table.ink.width];
+  const spans = edges.slice(1).map((right, index) => ({ left: edges[index], right }));
+  const fullest = findMaximum(spans, (span) => selectTokens(tokens, span).length);
+  const columnCount = Math.ceil(selectTokens(tokens, fullest).length / rows.length);
+  const minWidth = (MIN_WIDTH_RATIO * (fullest.right - fullest.left)) / columnCount;
+  return spans.filter(({ left, right }) => right - left >= minWidth);
 }
 
 /**
@@ -85,16 +107,12 @@ function divideRuledSpan(ruledSpan: Span, allTokens: MoveToken[], firstRow: numb
  * so columns of move numbers or clock times drop out, and a form needs no vertical rules.
  */
 export function findColumns(table: Table, tokens: MoveToken[]): Span[] {
-  // A lone token is a name or a date that resembles a move.
-  const occupiedRows = listOccupiedRows(tokens);
-  const gameRows = occupiedRows.filter((row) => occupiedRows.includes(row + 1));
-  if (gameRows.length === 0) {
+  const rows = listOccupiedRows(tokens);
+  if (rows.length === 0) {
     return [];
   }
-  const [firstRow] = gameRows;
-  const endRow = Math.min(table.rowCount, firstRow + Math.max(gameRows.length, MIN_RULE_ROW_COUNT));
-  const edges = [0, ...findVerticalRules(table, createRange(firstRow, endRow)), table.ink.width];
-  return edges
-    .slice(1)
-    .flatMap((right, index) => divideRuledSpan({ left: edges[index], right }, tokens, firstRow));
+  const columns = listRuledSpans(table, tokens, rows).flatMap((span) =>
+    divideRuledSpan(span, tokens, rows[0]),
+  );
+  return columns.slice(findFirstColumn(columns.map((column) => selectTokens(tokens, column))));
 }

@@ -3,7 +3,7 @@ import { createRange, sumValues } from '../statistics';
 import { extractRidges } from './ridges';
 
 /** For each y of one vertical strip, the evidence for a ruling line, from 0 to 1. */
-export type LineProfile = number[];
+export type LineProfile = Float32Array;
 
 const SEGMENT_WIDTH = 6;
 const SEGMENTS_PER_STRIP = 5;
@@ -38,7 +38,7 @@ export function measureLineProfiles(rectified: GrayImage): LineProfile[] {
       }
       return sum / SEGMENTS_PER_STRIP;
     });
-    return smoothProfile(coverage.map((value) => value ** 2));
+    return smoothProfile(Float32Array.from(coverage, (value) => value * value));
   });
 }
 

@@ -10,6 +10,12 @@ export interface Cell extends Span {
 /** A row this close to a legible move may hold an illegible one. */
 const ROW_MARGIN = 2;
 
+/** For a last block in which no move of Black's was legible. */
+function estimateBlackColumn(white: Span, columns: Span[]): Span {
+  const width = Math.max(...columns.map(({ left, right }) => right - left));
+  return { left: white.right, right: white.left + 2 * width };
+}
+
 /**
  * Pairs adjacent columns into blocks and lists their cells in playing order. White's cells have
  * even indexes. Header and footer cells may be among them: the search skips those.
@@ -17,10 +23,7 @@ const ROW_MARGIN = 2;
 export function listCells(table: Table, columns: Span[], tokens: MoveToken[]): Cell[] {
   return createRange(0, Math.ceil(columns.length / 2)).flatMap((blockIndex) => {
     const white = columns[2 * blockIndex];
-    const black = columns.at(2 * blockIndex + 1) ?? {
-      left: white.right,
-      right: 2 * white.right - white.left,
-    };
+    const black = columns.at(2 * blockIndex + 1) ?? estimateBlackColumn(white, columns);
     const blockTokens = tokens.filter(
       ({ left, right }) => right > white.left && left < black.right,
     );

@@ -1,5 +1,6 @@
 import { ROW_HEIGHT } from '../grid/flattenTable';
-import { downsampleImage, type GrayImage, type Span, warpImage } from '../image/GrayImage';
+import type { Cell } from '../grid/listCells';
+import { downsampleImage, type GrayImage, warpImage } from '../image/GrayImage';
 
 /** Table pixels per pixel of the recognizer's input. */
 export const INPUT_SCALE = 2;
@@ -14,16 +15,20 @@ export interface TextView {
   offsetY: number;
 }
 
-export const PLAIN_VIEW: TextView = { zoomX: 1, zoomY: 1, offsetY: 0 };
+const PLAIN_VIEW: TextView = { zoomX: 1, zoomY: 1, offsetY: 0 };
 
-/** Cuts part of one table row to the recognizer's input size. */
-export function cropText(tableInk: GrayImage, row: number, span: Span, view: TextView): GrayImage {
-  const sourceCenterY = (row + 0.5) * ROW_HEIGHT + view.offsetY;
+/** Cuts a cell to the recognizer's input height. */
+export function cropText(
+  tableInk: GrayImage,
+  cell: Cell,
+  { zoomX, zoomY, offsetY } = PLAIN_VIEW,
+): GrayImage {
+  const sourceCenterY = (cell.row + 0.5) * ROW_HEIGHT + offsetY;
   const targetCenterY = INPUT_ROW_TOP * INPUT_SCALE + ROW_HEIGHT / 2;
-  const width = Math.round((span.right - span.left) * view.zoomX);
+  const width = Math.round((cell.right - cell.left) * zoomX);
   const crop = warpImage(tableInk, width, INPUT_HEIGHT * INPUT_SCALE, (x, y) => ({
-    x: span.left + x / view.zoomX,
-    y: sourceCenterY + (y - targetCenterY) / view.zoomY,
+    x: cell.left + x / zoomX,
+    y: sourceCenterY + (y - targetCenterY) / zoomY,
   }));
   return downsampleImage(crop, INPUT_SCALE);
 }

@@ -1,13 +1,14 @@
 import { ROW_HEIGHT, type Table } from '../grid/flattenTable';
 import type { Span } from '../image/GrayImage';
 import { calculateMean } from '../statistics';
-import { cropText, INPUT_SCALE, PLAIN_VIEW } from './cropText';
+import { cropText, INPUT_SCALE } from './cropText';
 import { decodeCharacters, type Frame, FRAME_WIDTH, joinCharacters } from './frames';
 import type { Recognizer } from './loadRecognizer';
 
 /** Handwriting in a table row that has the form of a move. */
 export interface MoveToken extends Span {
   row: number;
+  text: string;
 }
 
 /** Long algebraic notation, short algebraic notation, or castling. */
@@ -28,7 +29,7 @@ export function extractMoveTokens(frames: Frame[], row: number): MoveToken[] {
     const isLegible =
       calculateMean(matched.map(({ probability }) => probability)) >= MIN_MEAN_PROBABILITY;
     const isCompact = right - left <= MAX_CHARACTER_PITCH * (matched.length - 1);
-    return isLegible && isCompact ? [{ row, left, right }] : [];
+    return isLegible && isCompact ? [{ row, left, right, text: match[0] }] : [];
   });
 }
 
@@ -38,10 +39,9 @@ export async function findMoveTokens(
   table: Table,
   rows: number[],
 ): Promise<MoveToken[]> {
-  const span = { left: 0, right: table.ink.width };
   const tokens: MoveToken[] = [];
   for (const row of rows) {
-    const frames = await recognize(cropText(table.ink, row, span, PLAIN_VIEW));
+    const frames = await recognize(cropText(table.ink, { row, left: 0, right: table.ink.width }));
     tokens.push(...extractMoveTokens(frames, row));
   }
   return tokens;

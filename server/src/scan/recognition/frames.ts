@@ -5,12 +5,8 @@ export const BLANK_CLASS = 0;
 /** The recognizer emits one frame for this many pixels of input width. */
 export const FRAME_WIDTH = 4;
 
-export interface Frame {
-  /** Indexed by class. */
-  probabilities: Float32Array;
-  /** The input of the network's last layer. */
-  features: Float32Array;
-}
+/** The probability of each class at one position of the text. */
+export type Frame = Float32Array;
 
 export interface DecodedCharacter {
   character: string;
@@ -22,9 +18,9 @@ export interface DecodedCharacter {
 export function decodeCharacters(frames: Frame[]): DecodedCharacter[] {
   const characters: DecodedCharacter[] = [];
   let previousClass = BLANK_CLASS;
-  frames.forEach(({ probabilities }, frameIndex) => {
-    const probability = Math.max(...probabilities);
-    const classIndex = probabilities.indexOf(probability);
+  frames.forEach((frame, frameIndex) => {
+    const probability = frame.reduce((maximum, value) => Math.max(maximum, value));
+    const classIndex = frame.indexOf(probability);
     if (classIndex !== BLANK_CLASS && classIndex !== previousClass) {
       characters.push({ character: ALPHABET[classIndex], frameIndex, probability });
     }

@@ -7,6 +7,15 @@ import type { Frame } from './frames';
 /** Reads an image from `cropText`, of any width. */
 export type Recognizer = (image: GrayImage) => Promise<Frame[]>;
 
+function convertToTensor({ width, height, pixels }: GrayImage): Tensor {
+  const scale = 1 / MAX_PIXEL_VALUE;
+  const values = new Float32Array(pixels.length);
+  for (let index = 0; index < values.length; index++) {
+    values[index] = pixels[index] * scale;
+  }
+  return new Tensor(values, [1, 1, height, width]);
+}
+
 /** Splits a tensor of shape (1, frames, size) by frame. */
 function splitFrames({ data, dims, type }: Tensor): Float32Array[] {
   if (!(data instanceof Float32Array)) {
@@ -20,13 +29,8 @@ export async function loadRecognizer(): Promise<Recognizer> {
   // Scans run in parallel on worker threads, so each keeps to one core.
   const session = await InferenceSession.create(RECOGNIZER_PATH, { intraOpNumThreads: 1 });
 
-  return async ({ width, height, pixels }) => {
-    const ink = new Float32Array(pixels).map((value) => value / MAX_PIXEL_VALUE);
-    const outputs = await session.run({ ink: new Tensor(ink, [1, 1, height, width]) });
-    const features = splitFrames(outputs.features);
-    return splitFrames(outputs.logProbabilities).map((logProbabilities, index) => ({
-      probabilities: logProbabilities.map(Math.exp),
-      features: features[index],
-    }));
+  return async (image) => {
+    const outputs = await session.run({ ink: convertToTensor(image) });
+    return splitFrames(outputs.logProbabilities).map((frame) => frame.map(Math.exp));
   };
 }

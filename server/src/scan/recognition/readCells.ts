@@ -1,23 +1,83 @@
-import type { Table } from '../grid/flattenTable';
+import { ROW_HEIGHT, type Table } from '../grid/flattenTable';
 import type { Cell } from '../grid/listCells';
-import { cropText, PLAIN_VIEW, type TextView } from './cropText';
-import type { Frame } from './frames';
+import type { GrayImage } from '../image/GrayImage';
+import { sumValues } from '../statistics';
+import { cropText, type TextView } from './cropText';
+import { MOVE_PATTERN } from './findMoveTokens';
+import { decodeCharacters, type Frame, joinCharacters } from './frames';
 import type { Recognizer } from './loadRecognizer';
 
-/** The recognizer's frames for each view of one cell. */
+/** The recognizer's frames for one cell, in several views. */
 export type CellReading = Frame[][];
 
-const VIEWS: TextView[] = [PLAIN_VIEW];
+/** From large handwriting that straddles the line above, to small handwriting. */
+const VIEWS: TextView[] = [
+  { zoomX: 0.8, zoomY: 0.85, offsetY: -14 },
+  { zoomX: 0.8, zoomY: 0.92, offsetY: 2 },
+  { zoomX: 1.05, zoomY: 1, offsetY: 0 },
+  { zoomX: 1.25, zoomY: 1.22, offsetY: 0 },
+  { zoomX: 1.5, zoomY: 1.5, offsetY: 0 },
+];
+const USED_VIEW_COUNT = 2;
+const SAMPLE_CELL_COUNT = 14;
+/** In table pixels: handwriting often crosses the side of its cell. */
+const OVERFLOW_WIDTH = 10;
+const RULE_CLEARANCE = 6;
 
+/** Returns how far the center of a cell's ink lies below the center of its row. */
+function measureTextOffset({ width, pixels }: GrayImage, { row, left, right }: Cell): number {
+  const startX = Math.round(left) + RULE_CLEARANCE;
+  const endX = Math.min(width, right - RULE_CLEARANCE);
+  let mass = 1;
+  let moment = 0;
+  for (let y = RULE_CLEARANCE; y < ROW_HEIGHT - RULE_CLEARANCE; y++) {
+    const lineStart = (row * ROW_HEIGHT + y) * width;
+    let lineMass = 0;
+    for (let x = startX; x < endX; x++) {
+      lineMass += pixels[lineStart + x] * pixels[lineStart + x];
+    }
+    mass += lineMass;
+    moment += lineMass * (y - ROW_HEIGHT / 2);
+  }
+  return moment / mass;
+}
+
+/** Returns the recognizer's confidence in its reading, or 0 when that is not a move. */
+function measureLegibility(frames: Frame[]): number {
+  const characters = decodeCharacters(frames);
+  return MOVE_PATTERN.test(joinCharacters(characters))
+    ? characters.reduce((product, { probability }) => product * probability, 1)
+    : 0;
+}
+
+/** Reads every cell in the views in which a sample of this handwriting is most legible. */
 export async function readCells(
   recognize: Recognizer,
-  table: Table,
+  { ink }: Table,
   cells: Cell[],
 ): Promise<CellReading[]> {
-  const readings: CellReading[] = [];
-  for (const cell of cells) {
-    const images = VIEWS.map((view) => cropText(table.ink, cell.row, cell, view));
-    readings.push(await Promise.all(images.map(recognize)));
-  }
-  return readings;
+  const readCell = (cell: Cell, view: TextView): Promise<Frame[]> => {
+    const offsetY = view.offsetY + measureTextOffset(ink, cell);
+    const widened = {
+      ...cell,
+      left: cell.left - OVERFLOW_WIDTH,
+      right: cell.right + OVERFLOW_WIDTH,
+    };
+    return recognize(cropText(ink, widened, { ...view, offsetY }));
+  };
+
+  const sampleInterval = Math.ceil(cells.length / SAMPLE_CELL_COUNT);
+  const sample = cells.filter((_, index) => index % sampleInterval === 0);
+  const trials = await Promise.all(
+    VIEWS.map(async (view) => {
+      const readings = await Promise.all(sample.map((cell) => readCell(cell, view)));
+      return { view, legibility: sumValues(readings.map(measureLegibility)) };
+    }),
+  );
+  const bestTrials = trials
+    .sort((first, second) => second.legibility - first.legibility)
+    .slice(0, USED_VIEW_COUNT);
+  return Promise.all(
+    cells.map((cell) => Promise.all(bestTrials.map(({ view }) => readCell(cell, view)))),
+  );
 }

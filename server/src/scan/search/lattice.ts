@@ -57,7 +57,7 @@ export function traceBestPath({ transitions }: Hypothesis): Transition[] {
 }
 
 /** Flattens the distribution over paths, because scores are more extreme than error rates justify. */
-const TEMPERATURE = 1.5;
+const TEMPERATURE = 2;
 
 function calculateShares(options: { score: number }[]): number[] {
   const weights = options.map(({ score }) => Math.exp((score - options[0].score) / TEMPERATURE));

@@ -12,8 +12,11 @@ const { extractMoveFeatures, sumWeights } = moveFeatures;
 
 const PRIOR_WEIGHTS = new Float32Array(Uint8Array.from(readFileSync(MOVE_PRIOR_PATH)).buffer);
 
+/** Below 1, so that clear handwriting outweighs an unlikely move. */
+const PRIOR_EXPONENT = 0.75;
+
 export interface CandidateMove extends WrittenMove {
-  /** The log-probability that a player chooses this move. */
+  /** The log-probability that a player chooses this move, times PRIOR_EXPONENT. */
   priorScore: number;
 }
 
@@ -36,7 +39,7 @@ export function listCandidateMoves(position: Position, previousMove: EncodedMove
     candidates.reduce((sum, { priorScore }) => sum + Math.exp(priorScore), 0),
   );
   for (const candidate of candidates) {
-    candidate.priorScore -= normalizer;
+    candidate.priorScore = PRIOR_EXPONENT * (candidate.priorScore - normalizer);
   }
   return candidates;
 }

@@ -93,7 +93,7 @@ function spellPieceMove({ move, isAmbiguous }: WrittenMove): Spelling[] {
         [piece + from, RARE],
       ];
   if (getCapturedType(move) === NO_PIECE) {
-    return [...combineParts(movers, [[to, STANDARD]]), [`${piece}${from}-${to}`, RARE]];
+    return [...combineParts(movers, [[to, STANDARD]]), [`${piece}${from}-${to}`, RARE], [to, RARE]];
   }
   const victim = getPieceLetter(getCapturedType(move));
   return combineParts(movers, [
@@ -121,7 +121,7 @@ function spellCheck(givesCheck: boolean): Spelling[] {
   return givesCheck
     ? [
         ['+', STANDARD],
-        ['', STANDARD],
+        ['', COMMON],
         ['#', OCCASIONAL],
       ]
     : [['', STANDARD]];

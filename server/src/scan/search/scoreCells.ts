@@ -10,6 +10,7 @@ import { listSpellings, type Spelling, type WrittenMove } from './listSpellings'
 export interface ScoredCell {
   /** The likeliest text, whether legal or not. */
   text: string;
+  /** `text` is legible and has the form of a move. */
   resemblesMove: boolean;
   /** The score for a cell that holds no move of the game. */
   skipScore: number;
@@ -19,8 +20,10 @@ export interface ScoredCell {
 /** Any move has this probability in any written cell, so that the search can pass an illegible one. */
 export const ILLEGIBLE_PROBABILITY = 1e-5;
 const MOVE_LEFT_BLANK_PROBABILITY = 0.005;
-const STRAY_MOVE_PROBABILITY = 2e-4;
-const STRAY_TEXT_PROBABILITY = 0.01;
+const STRAY_MOVE_PROBABILITY = 3e-5;
+const STRAY_TEXT_PROBABILITY = 0.001;
+const MIN_LEGIBLE_PROBABILITY = 0.3;
+const WHOLE_MOVE_PATTERN = new RegExp(`^\\d*(${MOVE_PATTERN.source})(=?[QRBN])?[+#]?$`);
 const NON_MOVE_TEXTS = ['', '1-O', 'O-1'];
 
 function getMoveKey({ move, givesCheck, isAmbiguous }: WrittenMove): number {
@@ -31,7 +34,7 @@ function scoreCell(reading: CellReading, spellingsByMove: Map<number, Spelling[]
   const scorers = reading.map(createTextScorer);
   const scoreText = (text: string): number => calculateMean(scorers.map((score) => score(text)));
   const text = findMaximum(reading.map(decodeCharacters).map(joinCharacters), scoreText);
-  const resemblesMove = MOVE_PATTERN.test(text);
+  const resemblesMove = WHOLE_MOVE_PATTERN.test(text) && scoreText(text) >= MIN_LEGIBLE_PROBABILITY;
   const strayProbability = resemblesMove ? STRAY_MOVE_PROBABILITY : STRAY_TEXT_PROBABILITY;
   const minMoveProbability = ILLEGIBLE_PROBABILITY + MOVE_LEFT_BLANK_PROBABILITY * scoreText('');
   const scoresByMove = new Map<number, number>();

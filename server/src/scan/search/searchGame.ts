@@ -47,7 +47,7 @@ class BeamSearch {
     this.cells.forEach((cell, cellIndex) => {
       const list = new TransitionList(this.width);
       this.consumeCell(beam, cellIndex, list);
-      if (cell.resemblesMove && list.bestScore < beam[0].score - MISFIT_SCORE_DROP) {
+      if (cell.text !== '' && list.bestScore < beam[0].score - MISFIT_SCORE_DROP) {
         for (let count = 0; count < MAX_CONSECUTIVE_INSERTIONS; count++) {
           beam = this.insertMove(beam);
           this.consumeCell(beam, cellIndex, list);
