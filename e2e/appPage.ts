@@ -64,5 +64,6 @@ export async function openParentHub(page: Page): Promise<void> {
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const variant = test.info().project.name.replace('screenshots-', '');
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
 }

@@ -127,6 +127,6 @@ export const DARK_COLORS: ColorPalette = {
   pieceBlackContour: '#2F1B3B',
   chartPrimary: '#6FD0BE',
   chartSecondary: '#4F8F8B',
-  sceneryTint: '#1E1740A6',
+  sceneryTint: '#1F339EB8',
   boardSuggestionArrow: '#1F7A75',
 };

@@ -12,12 +12,15 @@ export function Scenery({ source }: SceneryProps): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
       <Image source={source} resizeMode='cover' fadeDuration={0} style={styles.image} />
-      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.sceneryTint }]} />
+      <View
+        style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor: colors.sceneryTint }]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'none' },
+  tint: { mixBlendMode: 'multiply' },
   image: { width: '100%', height: '100%' },
 });
