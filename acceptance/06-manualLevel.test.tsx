@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { chooseWorstMove } from '../dev/testing/moveChoosers';
 import { playWholeGame } from '../dev/testing/playWholeGame';
-import { renderApp } from '../dev/testing/renderApp';
+import { renderParentHub } from '../dev/testing/renderParentHub';
 import { openParentHub, pressButton, pressControl } from '../dev/testing/userActions';
 
 test('stays at manual level 6 after three losses', async () => {
-  const services = await renderApp();
-  await openParentHub();
+  const services = await renderParentHub();
   await pressButton('Level');
   await pressControl('radio', 'Manual');
   await pressControl('radio', /Panda/);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../dev/testing/renderApp';
-import { listTierPuzzles } from '../dev/testing/solvePuzzle';
 import { advanceTime, playMove, pressButton } from '../dev/testing/userActions';
+import { listTierPuzzles } from '../src/curriculum/puzzles';
 
 const PRAISE_DURATION_MS = 3000;
 

@@ -34,10 +34,19 @@ export function getSquare(page: Page, square: Square): Locator {
   return getButton(page, new RegExp(`^${square}, `));
 }
 
+/** Answers the promotion question with a queen when `move` has a promotion suffix. */
 export async function playMove(page: Page, move: UciMove): Promise<void> {
-  const { from, to } = parseUciMove(move);
+  const { from, to, promotion } = parseUciMove(move);
   await getSquare(page, from).click();
   await getSquare(page, to).click();
+  if (promotion) {
+    await getButton(page, 'Become a queen').click();
+  }
+}
+
+export async function dragPiece(page: Page, move: UciMove): Promise<void> {
+  const { from, to } = parseUciMove(move);
+  await getSquare(page, from).dragTo(getSquare(page, to), { steps: 8 });
 }
 
 export async function holdGateButton(page: Page): Promise<void> {

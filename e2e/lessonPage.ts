@@ -2,7 +2,6 @@ import { expect, type Page } from '@playwright/test';
 import { seedPathProgress } from '../dev/seed/adventure';
 import { seedProfile, type Seed } from '../dev/seed/seedStorage';
 import { listStepAnswers } from '../dev/testing/solveLesson';
-import { parseUciMove } from '../src/chess/uci';
 import { LESSONS, type LessonStepId } from '../src/curriculum/lessons';
 import { getFixedLine, type SpeechLineId } from '../src/curriculum/speechLines';
 import type { LessonId } from '../src/types/adventure';
@@ -35,9 +34,6 @@ export async function answerStep(
       await getSquare(page, event.square).click();
     } else if (event.type === 'movePlayed') {
       await playMove(page, event.move);
-      if (parseUciMove(event.move).promotion) {
-        await getButton(page, 'Become a queen').click();
-      }
     }
   }
 }

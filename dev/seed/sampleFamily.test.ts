@@ -1,15 +1,15 @@
-import { listGameMoves } from '../../src/coaching/replay/listGameMoves';
 import { assessMoveRisk } from '../../src/coaching/assessMoveRisk';
-import { createEngine } from '../../src/engine/createEngine';
+import { listGameMoves } from '../../src/coaching/replay/listGameMoves';
 import { getWeekStart } from '../../src/progress/report/weeks';
 import { selectProfiles } from '../../src/store/profilesSlice';
+import { createBlockingEngine } from '../testing/createBlockingEngine';
 import { createFakeStoreServices } from '../testing/createFakeStoreServices';
 import { applySampleFamily } from './applySampleFamily';
 import { DEFAULT_NOW } from './builders';
 import { createSampleRecords } from './sampleFamily';
 import { openStore, seedProfile, seedStorage } from './seedStorage';
 
-const engine = createEngine({ yieldToHost: () => Promise.resolve() });
+const engine = createBlockingEngine();
 
 describe.each(createSampleRecords(DEFAULT_NOW))('$game.id', ({ game, stops }) => {
   test('reaches the position of each stop by legal moves', async () => {

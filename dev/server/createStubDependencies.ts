@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { REQUEST_TIMEOUT_MS } from '../../contract/timeout';
 import type { ServerDependencies } from '../../server/src/createServer';
 import type { ServerSettings } from '../../server/src/settings';
+import { waitForDelay } from '../../src/timing/waitForDelay';
 import { CANNED_PGN, createCannedScan, FORTY_WORD_LINE } from './cannedResponses';
 import { standInLanguageModel } from './standInLanguageModel';
 
@@ -25,7 +26,7 @@ export function createStubDependencies(
 ): ServerDependencies {
   async function applyFaults<Value>(value: Value | Promise<Value>): Promise<Value> {
     if (faults.includes('timeout')) {
-      await new Promise((resolve) => setTimeout(resolve, TIMEOUT_DELAY_MS));
+      await waitForDelay(TIMEOUT_DELAY_MS);
     }
     if (faults.includes('serverError')) {
       throw new Error('STUB_FAULTS includes serverError');

@@ -1,8 +1,9 @@
-import { createEngine } from '../../src/engine/createEngine';
 import { createSeededRandom } from '../../src/random/random';
 import type { AudioOutput, FeedbackKind } from '../../src/services/AudioOutput';
 import type { Services } from '../../src/services/Services';
+import { waitForDelay } from '../../src/timing/waitForDelay';
 import type { MemoryStorage } from '../seed/createMemoryStorage';
+import { createBlockingEngine } from './createBlockingEngine';
 import { createFakeApiClient } from './createFakeApiClient';
 import { createFakeGameInputServices } from './createFakeGameInputServices';
 import { createFakeStoreServices } from './createFakeStoreServices';
@@ -34,7 +35,7 @@ function createFakeAudioOutput(): FakeAudioOutput {
     playedEffects,
     playVoice: (line) => {
       spokenTexts.push(line.text);
-      return new Promise((resolve) => setTimeout(resolve, LINE_DURATION_MS));
+      return waitForDelay(LINE_DURATION_MS);
     },
     playEffect: (kind) => playedEffects.push(kind),
   };
@@ -65,7 +66,7 @@ export function createFakeServices(): FakeServices {
     audio: createFakeAudioOutput(),
     clock: { now: () => new Date() },
     deviceModel: 'Test phone',
-    engine: createEngine({ yieldToHost: () => Promise.resolve() }),
+    engine: createBlockingEngine(),
     foreground: createFakeForeground(),
     keepScreenAwake: jest.fn(() => jest.fn()),
     playHaptic: jest.fn(),

@@ -1,5 +1,5 @@
 import { listOccupiedSquares, setSideToMove } from '../../src/chess/fen';
-import { getKingRegion } from '../../src/chess/kingRegion';
+import { getKingRegionSize } from '../../src/chess/kingRegion';
 import { MATERIAL_VALUES } from '../../src/chess/pieces';
 import {
   getPositionStatus,
@@ -22,10 +22,6 @@ function countTargets({ fenAfter, to }: AppliedMove): number {
   return listOccupiedSquares(fenAfter, 'b').filter((square) =>
     listAttackers(fenAfter, square, 'w').includes(to),
   ).length;
-}
-
-function countRegionSquares(fen: string): number {
-  return getKingRegion(fen, 'b').length;
 }
 
 const isSafe = (move: AppliedMove): boolean => calculateNetGain(move) >= 0;
@@ -64,8 +60,8 @@ export const LESSON_MOVE_GOALS: Partial<Record<LessonStepId, MoveGoal>> = {
   'rookMate.retreat': (move) => confinesToBackRank(move) && isSafe(move),
   'rookMate.mate': isMate,
   'queenMate.restrict': (move, fen) =>
-    countRegionSquares(move.fenAfter) < countRegionSquares(fen) && isSafe(move),
-  'queenMate.twoSquares': (move) => countRegionSquares(move.fenAfter) === 2 && isSafe(move),
+    getKingRegionSize(move.fenAfter, 'b') < getKingRegionSize(fen, 'b') && isSafe(move),
+  'queenMate.twoSquares': (move) => getKingRegionSize(move.fenAfter, 'b') === 2 && isSafe(move),
   'queenMate.mate': isMate,
   'development.centerPawn': (move) => /[de]2/.test(move.from),
   'development.knight': (move) => move.piece === 'n' && /[c-f]/.test(move.to),

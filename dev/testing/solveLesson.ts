@@ -1,13 +1,13 @@
+import { isPromotionMove } from '../../src/chess/rules';
 import { formatUciMove } from '../../src/chess/uci';
 import { getLessonMarks } from '../../src/coaching/lesson/lessonMarks';
 import { createLessonState, reduceLesson } from '../../src/coaching/lesson/lessonReducer';
 import {
   getCurrentStep,
-  REVEAL_MISS_COUNT,
   type LessonEvent,
   type LessonState,
 } from '../../src/coaching/lesson/lessonState';
-import { parsePlacement } from '../../src/chess/fen';
+import { REVEAL_MISS_COUNT } from '../../src/coaching/missCounts';
 import type { LessonStepId } from '../../src/curriculum/lessons';
 import type { LessonId } from '../../src/types/adventure';
 
@@ -25,8 +25,7 @@ function getCorrectEvent(state: LessonState): LessonEvent {
   if (!from) {
     return { type: 'squareTapped', square: to };
   }
-  const isPromotion =
-    parsePlacement(state.position.fen).get(from)?.type === 'p' && to.endsWith('8');
+  const isPromotion = isPromotionMove(state.position.fen, { from, to });
   return {
     type: 'movePlayed',
     move: formatUciMove({ from, to, promotion: isPromotion ? 'q' : undefined }),

@@ -1,7 +1,6 @@
 import { SQUARES } from 'chess.js';
 import { createPuzzleState, reducePuzzle } from '../../src/coaching/puzzle/puzzleReducer';
 import type { PuzzleState, SolvedPuzzleState } from '../../src/coaching/puzzle/puzzleState';
-import { PUZZLES } from '../../src/curriculum/puzzles';
 import { listUnfoundSquares } from '../../src/games/checkStop';
 import { findCorrectMove } from '../../src/games/puzzleRules';
 import { chooseNextPuzzle, createRound, type RoundSource } from '../../src/progress/miniGameRound';
@@ -10,7 +9,6 @@ import { selectPracticeRecord } from '../../src/store/miniGamesSlice';
 import { recordSolvedPuzzle } from '../../src/store/miniGameThunks';
 import { selectActiveProfile } from '../../src/store/profilesSlice';
 import type { Square } from '../../src/types/chess';
-import type { PuzzleTier, PuzzleType } from '../../src/types/curriculum';
 import type { PlayablePuzzle } from '../../src/types/miniGame';
 import type { Puzzle } from '../../src/types/puzzle';
 import { DEFAULT_NOW } from '../seed/builders';
@@ -22,10 +20,6 @@ const MAX_ANSWER_COUNT = 50;
 
 export function isTap(answer: Answer): answer is Square {
   return SQUARES.some((square) => square === answer);
-}
-
-export function listTierPuzzles(type: PuzzleType, tier: PuzzleTier): Puzzle[] {
-  return PUZZLES.filter((puzzle) => puzzle.type === type && puzzle.tier === tier);
 }
 
 /** Ends timed phases until the puzzle awaits an answer or an assessment, or is solved. */
@@ -54,7 +48,7 @@ export function getCorrectAnswer({ puzzle, position }: PuzzleState): Answer {
   if (puzzle.type === 'checkStop') {
     return listUnfoundSquares(puzzle, position)[0];
   }
-  return puzzle.type === 'review' ? puzzle.bestMove : findCorrectMove(puzzle, position);
+  return findCorrectMove(puzzle, position);
 }
 
 /** Incorrect as the first answer to `puzzle`. */

@@ -1,11 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { expect, test, type Route } from '@playwright/test';
+import { readPgnFixture } from '../../dev/testing/readPgnFixture';
 import { captureScreen, getButton } from '../appPage';
 import { openGameInputScreen, pickFile } from '../gameInputPage';
-
-function readFixtures(...fileNames: string[]) {
-  return Buffer.concat(fileNames.map((name) => readFileSync(`src/chess/pgn/fixtures/${name}`)));
-}
 
 test('captures every state of Import', async ({ page }) => {
   const heldRequest = new Promise<Route>((resolve) => void page.route('**/v1/import?*', resolve));
@@ -20,7 +16,7 @@ test('captures every state of Import', async ({ page }) => {
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'import-offline');
 
-  await field.fill(readFixtures('illegal_move.txt').toString().trim());
+  await field.fill(readPgnFixture('illegal_move.txt').trim());
   await getButton(page, 'Import').click();
   await captureScreen(page, 'import-illegal-move');
 
@@ -28,7 +24,9 @@ test('captures every state of Import', async ({ page }) => {
     page,
     'Choose a PGN file',
     'application/x-chess-pgn',
-    readFixtures('multiple_games.pgn', 'chess960.pgn', 'figurines.txt'),
+    Buffer.from(
+      ['multiple_games.pgn', 'chess960.pgn', 'figurines.txt'].map(readPgnFixture).join(''),
+    ),
   );
   await getButton(page, 'QuietHeronPawn v CocoaWombat64').click();
   await captureScreen(page, 'import-game-list');

@@ -2,11 +2,11 @@ import { expect, test, type Page } from '@playwright/test';
 import { createStop, DEFAULT_NOW, DEFAULT_PROFILE_ID } from '../../dev/seed/builders';
 import { seedBestStars, seedFailedStops, seedMiniGameTier } from '../../dev/seed/miniGames';
 import { seedProfile, type Seed } from '../../dev/seed/seedStorage';
+import { createBlockingEngine } from '../../dev/testing/createBlockingEngine';
 import {
   getCorrectAnswer,
   getIncorrectAnswer,
   isTap,
-  listTierPuzzles,
   playAnswers,
   skipTimedPhases,
   submitAnswer,
@@ -16,8 +16,8 @@ import { parseUciMove } from '../../src/chess/uci';
 import { checkReviewMove } from '../../src/coaching/puzzle/checkReviewMove';
 import { reducePuzzle } from '../../src/coaching/puzzle/puzzleReducer';
 import type { PuzzleState } from '../../src/coaching/puzzle/puzzleState';
+import { listTierPuzzles } from '../../src/curriculum/puzzles';
 import { SPEECH_LINE_TEXTS } from '../../src/curriculum/speechLines';
-import { createEngine } from '../../src/engine/createEngine';
 import { TRANSLATIONS } from '../../src/i18n';
 import { convertToReviewPuzzle } from '../../src/progress/reviewSchedule';
 import { reviewScored } from '../../src/store/miniGamesSlice';
@@ -51,7 +51,7 @@ async function assessMove(state: PuzzleState) {
   if (state.phase !== 'assessingMove') {
     return state;
   }
-  const engine = createEngine({ yieldToHost: () => Promise.resolve() });
+  const engine = createBlockingEngine();
   const result = await checkReviewMove(engine, state.puzzle, state.move);
   return reducePuzzle(state, { type: 'moveAssessed', result });
 }

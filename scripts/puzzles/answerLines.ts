@@ -1,6 +1,6 @@
+import { createPositionAfterMoves } from '../../src/engine/moveSequences';
 import type { Position } from '../../src/engine/Position';
 import { formatFen } from '../../src/engine/positionFen';
-import { playMoves } from '../../src/games/answers/answerResults';
 import type { UciMove } from '../../src/types/chess';
 import type { MovePuzzle } from '../../src/types/puzzle';
 import type { PuzzleDraft } from './PuzzleGroup';
@@ -33,7 +33,7 @@ export function listDecisionPoints(puzzle: PuzzleDraft): DecisionPoint[] {
   for (const line of variations.map((variation) => variation.split(' '))) {
     for (let ply = 0; ply < line.length; ply += 2) {
       const previousMoves = line.slice(0, ply);
-      const fen = formatFen(playMoves(puzzle.fen, previousMoves));
+      const fen = formatFen(createPositionAfterMoves(puzzle.fen, previousMoves));
       const acceptedMoves = new Set(pointsByFen.get(fen)?.acceptedMoves).add(line[ply]);
       pointsByFen.set(fen, { fen, previousMoves, acceptedMoves: [...acceptedMoves] });
     }

@@ -1,7 +1,7 @@
-import { createEngine } from '../../src/engine/createEngine';
+import { createBlockingEngine } from '../../dev/testing/createBlockingEngine';
 import type { Engine, SearchResult } from '../../src/engine/Engine';
 
-const engine = createEngine({ yieldToHost: () => Promise.resolve() });
+const engine = createBlockingEngine();
 const resultsByRequest = new Map<string, Promise<SearchResult>>();
 
 /** The coaching rules search the same position again for each move that they assess. */

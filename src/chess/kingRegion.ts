@@ -32,3 +32,7 @@ export function getKingRegion(fen: string, color: Color): Square[] {
   }
   return [...region];
 }
+
+export function getKingRegionSize(fen: string, color: Color): number {
+  return getKingRegion(fen, color).length;
+}

@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import * as fc from 'fast-check';
+import { readPgnFixture } from '../../dev/testing/readPgnFixture';
 import { parsePgnGame, splitPgnGames } from './parsePgn';
 import cases from './pgn/fixtures/cases.json';
 
@@ -9,14 +8,10 @@ const ITALIAN = '1. e4 e5 2. Nf3 Nc6 3. Bc4 Bc5 4. O-O';
 const BEFORE_PROMOTION = '1. e4 d5 2. exd5 c6 3. dxc6 Nf6 4. cxb7 Nbd7';
 const BEFORE_RECAPTURE = '1. d4 e6 2. Nc3 Bb4 3. Bd2 Bxc3';
 
-function readFixture(fileName: string) {
-  return readFileSync(path.join(__dirname, 'pgn/fixtures', fileName), 'utf8');
-}
-
 test.each(cases)('$file: $description', ({ file, expected }) => {
   const expectedResults = expected.games?.map((moves) => ({ status: 'ok', moves })) ?? [expected];
 
-  const results = splitPgnGames(readFixture(file)).map(parsePgnGame);
+  const results = splitPgnGames(readPgnFixture(file)).map(parsePgnGame);
 
   expect(results).toMatchObject(expectedResults);
 });
@@ -123,7 +118,7 @@ test('reads variations nested 100,000 deep', () => {
 });
 
 test('returns a result for any text', () => {
-  const fragments = cases.flatMap(({ file }) => readFixture(file).split(/\b/));
+  const fragments = cases.flatMap(({ file }) => readPgnFixture(file).split(/\b/));
   const fragment = fc.oneof(fc.constantFrom(...new Set(fragments)), fc.string({ unit: 'binary' }));
   const prefix = fc.constantFrom('', '1. ', `${BEFORE_PROMOTION} 5. `);
 

@@ -1,6 +1,6 @@
 import { Chess, type Move } from 'chess.js';
 import type { Color, PieceSymbol, Square, SquarePair, UciMove } from '../types/chess';
-import { getSideToMove } from './fen';
+import { getSideToMove, parsePlacement } from './fen';
 import { getOppositeColor } from './pieces';
 import { formatUciMove, parseUciMove } from './uci';
 
@@ -53,6 +53,11 @@ export function listLegalMoves(fen: string): AppliedMove[] {
 export function getLegalDestinations(fen: string, square: Square): Square[] {
   const moves = loadPosition(fen).moves({ square, verbose: true });
   return [...new Set(moves.map((move) => move.to))];
+}
+
+/** The move must be legal in `fen`. */
+export function isPromotionMove(fen: string, { from, to }: SquarePair): boolean {
+  return parsePlacement(fen).get(from)?.type === 'p' && (to.endsWith('1') || to.endsWith('8'));
 }
 
 /** Includes pinned attackers. */

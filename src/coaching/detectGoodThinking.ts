@@ -1,3 +1,4 @@
+import { isCapture, listWinningCaptures } from '../engine/captures';
 import {
   CASTLING_FLAG,
   getCapturedType,
@@ -6,13 +7,12 @@ import {
   type EncodedMove,
 } from '../engine/encoding';
 import { parseLegalMove } from '../engine/legalMoves';
+import { inspectAfterMoves } from '../engine/moveSequences';
 import type { Position } from '../engine/Position';
 import { parseFen } from '../engine/positionFen';
 import { evaluateExchange, getMaterialGain } from '../engine/staticExchange';
 import type { UciMove } from '../types/chess';
 import type { GoodThinking } from '../types/liveGame';
-import { isCapture, listWinningCaptures } from './risk/captures';
-import { inspectAfterMoves } from './risk/variations';
 
 function leavesPieceEndangered(position: Position, move: EncodedMove): boolean {
   const captures = inspectAfterMoves(position, [move], listWinningCaptures);

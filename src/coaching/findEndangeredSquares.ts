@@ -1,8 +1,8 @@
+import { listVictimSquares, listWinningCaptures } from '../engine/captures';
 import { NO_MOVE } from '../engine/encoding';
 import { getColorCode } from '../engine/notation';
 import { parseFen } from '../engine/positionFen';
 import type { Color, Square } from '../types/chess';
-import { listVictimSquares, listWinningCaptures } from './risk/captures';
 
 /**
  * Returns the pieces and pawns of `color` that would lose material to an exchange if the opponent

@@ -1,6 +1,7 @@
 import { getSideToMove } from '../chess/fen';
 import { hasBareKing } from '../chess/kingRegion';
 import { getOppositeColor } from '../chess/pieces';
+import { isCapture } from '../engine/captures';
 import { getMovedType, QUEEN } from '../engine/encoding';
 import { parseLegalMove } from '../engine/legalMoves';
 import { parseFen } from '../engine/positionFen';
@@ -8,9 +9,8 @@ import { evaluateExchange } from '../engine/staticExchange';
 import type { UciMove } from '../types/chess';
 import type { BigIdeaId } from '../types/curriculum';
 import type { MoveRisk, StopKind } from '../types/game';
-import { isCapture } from './risk/captures';
-import { isIgnoredThreat } from './risk/isIgnoredThreat';
 import { isMissedOpportunity } from './isMissedOpportunity';
+import { isIgnoredThreat } from './risk/isIgnoredThreat';
 
 const FIRST_MIDDLEGAME_MOVE_NUMBER = 10;
 

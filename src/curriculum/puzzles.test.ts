@@ -1,4 +1,5 @@
 import { validateFen } from 'chess.js';
+import { getPrizeValue } from '../../dev/testing/getGainValue';
 import { playPuzzleMoves, playRevealedMoves } from '../../dev/testing/playPuzzleMoves';
 import { getPatternKey } from '../../scripts/puzzles/patternKey';
 import {
@@ -18,7 +19,7 @@ import { listOpenTasks } from '../games/opening';
 import { checkPuzzleMove, createPuzzlePosition } from '../games/puzzleRules';
 import { PUZZLE_TIERS, PUZZLE_TYPES } from '../types/curriculum';
 import type { MovePuzzle, Puzzle, PuzzlePosition } from '../types/puzzle';
-import { PUZZLES } from './puzzles';
+import { listTierPuzzles, PUZZLES } from './puzzles';
 
 const PIECE_LIMITS = { 1: 5, 2: 8, 3: 14, 4: 32 };
 const movePuzzles = PUZZLES.filter((puzzle) => puzzle.type !== 'checkStop');
@@ -41,14 +42,9 @@ function listFinalPositions(puzzle: MovePuzzle) {
     .map((childMoves) => playPuzzleMoves(puzzle, childMoves));
 }
 
-function getPrizeValue(fen: string, move: string) {
-  const prize = calculatePrize(fen, move);
-  return prize?.kind === 'mate' ? Infinity : (prize?.netValue ?? 0);
-}
-
 function getFinalPrizeValue({ turns }: PuzzlePosition) {
   const { fenBefore, move } = turns[turns.length - 1];
-  return getPrizeValue(fenBefore, move);
+  return getPrizeValue(calculatePrize(fenBefore, move));
 }
 
 function haveSameMembers(first: readonly string[], second: readonly string[]) {
@@ -92,10 +88,10 @@ describe('the set', () => {
     ['checkStop', 2, 'rbqnp'],
     ['rescue', 2, 'rbqnp'],
     ['evenBetter', 2, 'rbqnp'],
-  ])(
+  ] as const)(
     'limits %s tier %i, played before check is taught, to the pieces %s',
     (type, tier, symbols) => {
-      const puzzles = PUZZLES.filter((puzzle) => puzzle.type === type && puzzle.tier === tier);
+      const puzzles = listTierPuzzles(type, tier);
 
       const failingIds = listFailingIds(puzzles, ({ fen }) =>
         [...parsePlacement(fen).values()].every((piece) => symbols.includes(piece.type)),
@@ -251,7 +247,7 @@ describe('the goal of each game', () => {
     const puzzles = PUZZLES.filter((puzzle) => puzzle.type === 'evenBetter');
 
     const failingIds = listFailingIds(puzzles, (puzzle) => {
-      const minValue = getPrizeValue(puzzle.fen, puzzle.baselineMove) + 2;
+      const minValue = getPrizeValue(calculatePrize(puzzle.fen, puzzle.baselineMove)) + 2;
       return listFinalPositions(puzzle).every(
         (position) => getFinalPrizeValue(position) >= minValue,
       );

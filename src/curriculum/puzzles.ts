@@ -1,4 +1,4 @@
-import { PUZZLE_TYPES } from '../types/curriculum';
+import { PUZZLE_TYPES, type PuzzleTier, type PuzzleType } from '../types/curriculum';
 import type { Puzzle } from '../types/puzzle';
 import catchKing from './puzzles/catchKing.json';
 import checkStop from './puzzles/checkStop.json';
@@ -28,3 +28,7 @@ const PUZZLE_FILES: { type: string }[][] = [
 
 /** Ordered by type, then tier, then difficulty. Written by `npm run generate:puzzles`. */
 export const PUZZLES: readonly Puzzle[] = PUZZLE_FILES.flat().filter(isPuzzle);
+
+export function listTierPuzzles(type: PuzzleType, tier: PuzzleTier): Puzzle[] {
+  return PUZZLES.filter((puzzle) => puzzle.type === type && puzzle.tier === tier);
+}

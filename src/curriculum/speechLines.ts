@@ -24,6 +24,9 @@ export const SPEECH_LINE_TEXTS = {
 
 export type SpeechLineId = keyof typeof SPEECH_LINE_TEXTS;
 
+/** Lines in speaking order. A fixed line is given by its id. */
+export type SpeechSequence = readonly (SpeechLineId | SpeechLine)[];
+
 export function getFixedLine(id: SpeechLineId): SpeechLine {
   return { id, text: SPEECH_LINE_TEXTS[id], source: 'fixed' };
 }

@@ -1,9 +1,10 @@
-import { getKingRegion } from '../chess/kingRegion';
+import { getKingRegionSize } from '../chess/kingRegion';
+import { createPositionAfterMoves } from '../engine/moveSequences';
 import { convertToUci } from '../engine/notation';
 import { parseFen } from '../engine/positionFen';
 import type { UciMove } from '../types/chess';
 import type { AnswerResult, PuzzlePosition } from '../types/puzzle';
-import { acceptMove, createMiss, playMoves, refuteMove } from './answers/answerResults';
+import { acceptMove, createMiss, refuteMove } from './answers/answerResults';
 import { chooseKingReply } from './answers/bareKing';
 import { chooseTechniqueMove, measureKingSeparation } from './answers/matingTechnique';
 
@@ -11,7 +12,7 @@ const STALLED_MOVE_LIMIT = 3;
 
 /** Progress is a smaller region for the bare king, or the same region with the kings closer. */
 function hasProgressed(earlierFen: string, laterFen: string): boolean {
-  const regionChange = getKingRegion(laterFen, 'b').length - getKingRegion(earlierFen, 'b').length;
+  const regionChange = getKingRegionSize(laterFen, 'b') - getKingRegionSize(earlierFen, 'b');
   return regionChange === 0
     ? measureKingSeparation(parseFen(laterFen)) < measureKingSeparation(parseFen(earlierFen))
     : regionChange < 0;
@@ -39,7 +40,7 @@ export function checkCatchKingMove(position: PuzzlePosition, move: UciMove): Ans
   if (miss) {
     return miss;
   }
-  const reply = chooseKingReply(playMoves(position.fen, [move]));
+  const reply = chooseKingReply(createPositionAfterMoves(position.fen, [move]));
   if (reply === null) {
     return acceptMove(position, move, null);
   }

@@ -1,7 +1,9 @@
 import { getDestination, getMovedType, KING, type EncodedMove } from '../engine/encoding';
 import { generateLegalMoves } from '../engine/legalMoves';
+import { createPositionAfterMoves } from '../engine/moveSequences';
 import type { Position } from '../engine/Position';
 import { evaluateExchange } from '../engine/staticExchange';
+import { allowsMateInOne, findCheapestMove } from '../engine/tactics';
 import type { UciMove } from '../types/chess';
 import type {
   AnswerResult,
@@ -10,8 +12,7 @@ import type {
   MissReason,
   PuzzlePosition,
 } from '../types/puzzle';
-import { createMiss, playMoves } from './answers/answerResults';
-import { allowsMateInOne, findCheapestMove } from './answers/tactics';
+import { createMiss } from './answers/answerResults';
 import { followVariation } from './answers/variations';
 
 function classifyEvasion(enginePosition: Position, evasion: EncodedMove): MissReason {
@@ -22,7 +23,7 @@ function classifyEvasion(enginePosition: Position, evasion: EncodedMove): MissRe
 }
 
 function refuteMateAttempt(fen: string, move: UciMove, isLastMove: boolean): MissedAnswer {
-  const enginePosition = playMoves(fen, [move]);
+  const enginePosition = createPositionAfterMoves(fen, [move]);
   const defenses = generateLegalMoves(enginePosition).filter(
     (reply) => isLastMove || !allowsMateInOne(enginePosition, reply),
   );

@@ -56,6 +56,10 @@ export function removeCompletedTask(
   return tasks.filter((_, index) => index !== completedIndex);
 }
 
+export function countTask(tasks: readonly OpeningTask[], task: OpeningTask): number {
+  return tasks.filter((candidate) => candidate === task).length;
+}
+
 export function listOpenTasks(
   puzzle: OpeningPuzzle,
   position: PuzzlePosition,

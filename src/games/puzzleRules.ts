@@ -1,9 +1,10 @@
 import { getSideToMove } from '../chess/fen';
 import { getOppositeColor } from '../chess/pieces';
+import { createPositionAfterMoves } from '../engine/moveSequences';
 import { formatFen } from '../engine/positionFen';
 import type { Color, UciMove } from '../types/chess';
-import type { AnswerResult, MovePuzzle, Puzzle, PuzzlePosition } from '../types/puzzle';
-import { playMoves } from './answers/answerResults';
+import type { PlayablePuzzle, ReviewPuzzle } from '../types/miniGame';
+import type { AnswerResult, MovePuzzle, PuzzlePosition } from '../types/puzzle';
 import { listContinuations } from './answers/variations';
 import { checkCatchKingMove, findCatchKingMove } from './catchKing';
 import { checkEvenBetterMove } from './evenBetter';
@@ -12,15 +13,17 @@ import { checkOpeningMove } from './opening';
 import { checkRescueMove } from './rescue';
 import { checkTrickMove } from './trick';
 
-export function getChildColor(puzzle: Puzzle): Color {
+export function getChildColor(puzzle: PlayablePuzzle): Color {
   const sideToMove = getSideToMove(puzzle.fen);
   return puzzle.type === 'checkStop' ? getOppositeColor(sideToMove) : sideToMove;
 }
 
 /** Returns the position in which the child first answers: in Check stop, after the enemy move. */
-export function createPuzzlePosition(puzzle: Puzzle): PuzzlePosition {
+export function createPuzzlePosition(puzzle: PlayablePuzzle): PuzzlePosition {
   const fen =
-    puzzle.type === 'checkStop' ? formatFen(playMoves(puzzle.fen, puzzle.solution)) : puzzle.fen;
+    puzzle.type === 'checkStop'
+      ? formatFen(createPositionAfterMoves(puzzle.fen, puzzle.solution))
+      : puzzle.fen;
   return { fen, turns: [], foundSquares: [] };
 }
 
@@ -46,9 +49,17 @@ export function checkPuzzleMove(
   }
 }
 
-/** Returns a move that `checkPuzzleMove` accepts. `position` must be unsolved. */
-export function findCorrectMove(puzzle: MovePuzzle, position: PuzzlePosition): UciMove {
-  return puzzle.type === 'catchKing'
-    ? findCatchKingMove(position)
-    : listContinuations(puzzle, position)[0][0];
+/** Returns an accepted move, which is the one that the reveal shows. `position` must be unsolved. */
+export function findCorrectMove(
+  puzzle: MovePuzzle | ReviewPuzzle,
+  position: PuzzlePosition,
+): UciMove {
+  switch (puzzle.type) {
+    case 'review':
+      return puzzle.bestMove;
+    case 'catchKing':
+      return findCatchKingMove(position);
+    default:
+      return listContinuations(puzzle, position)[0][0];
+  }
 }

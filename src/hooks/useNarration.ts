@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { getFixedLine, type SpeechLineId } from '../curriculum/speechLines';
+import { getFixedLine, type SpeechSequence } from '../curriculum/speechLines';
 import { createSpeechPlayer } from '../speech/createSpeechPlayer';
 import { useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/settingsSlice';
@@ -9,17 +9,15 @@ import { useIdleTimeout } from './useIdleTimeout';
 import { useIsScreenActive } from './useIsScreenActive';
 import { useStableCallback } from './useStableCallback';
 
-type Lines = readonly (SpeechLineId | SpeechLine)[];
-
 export interface NarrationCue {
   /** Spoken when their ids or `key` change, and whenever the screen becomes active. */
-  lines: Lines;
+  lines: SpeechSequence;
   /** Distinguishes consecutive cues that have the same lines. */
   key?: string | number;
   /** Waits for the end of the current line instead of interrupting it. */
   isQueued?: boolean;
   /** Spoken by the speaker button, a tap on the coach and the idle timeout; `lines` by default. */
-  promptLines?: Lines;
+  promptLines?: SpeechSequence;
   /** Null disables the repetition. */
   idleTimeoutMs?: number | null;
   /** Called once per cue, when speech ends. */
@@ -32,14 +30,14 @@ export interface Narration {
   isSpeaking: boolean;
   repeatPrompt: () => void;
   /** Interrupts the cue, to answer a tap. */
-  playLines: (lines: Lines) => void;
+  playLines: (lines: SpeechSequence) => void;
   restartIdleTimeout: () => void;
 }
 
 const DEFAULT_IDLE_TIMEOUT_MS = 8000;
 const MAX_IDLE_REPEAT_COUNT = 2;
 
-function resolveLines(lines: Lines): SpeechLine[] {
+function resolveLines(lines: SpeechSequence): SpeechLine[] {
   return lines.map((line) => (typeof line === 'string' ? getFixedLine(line) : line));
 }
 
@@ -88,7 +86,7 @@ export function useNarration({
   );
   useEffect(() => player.stop, [player]);
 
-  const playLines = useStableCallback((requestedLines: Lines) =>
+  const playLines = useStableCallback((requestedLines: SpeechSequence) =>
     player.playLines(resolveLines(requestedLines)),
   );
   const restartIdleTimeout = useIdleTimeout(

@@ -1,4 +1,4 @@
-import type { TRANSLATIONS } from './index';
+import { TRANSLATIONS } from './';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,5 @@
 import { getPathNode } from '../curriculum/path';
-import { PUZZLES } from '../curriculum/puzzles';
+import { listTierPuzzles } from '../curriculum/puzzles';
 import type { StarCount } from '../types/adventure';
 import type { PuzzleTier, PuzzleType } from '../types/curriculum';
 import type { PlayablePuzzle } from '../types/miniGame';
@@ -36,7 +36,7 @@ function chooseBundledPuzzle(
 ): Puzzle {
   const progress = games[type] ?? INITIAL_MINI_GAME_PROGRESS;
   const tier = nodeTier ?? progress.tier;
-  const puzzles = PUZZLES.filter((puzzle) => puzzle.type === type && puzzle.tier === tier);
+  const puzzles = listTierPuzzles(type, tier);
   return puzzles[progress.solvedCounts[tier - 1] % puzzles.length];
 }
 

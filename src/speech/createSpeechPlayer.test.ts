@@ -1,4 +1,5 @@
 import { getFixedLine } from '../curriculum/speechLines';
+import { waitForDelay } from '../timing/waitForDelay';
 import { createSpeechPlayer } from './createSpeechPlayer';
 
 const FIRST = getFixedLine('stop.found.short.1');
@@ -6,10 +7,7 @@ const SECOND = getFixedLine('stop.found.short.2');
 const THIRD = getFixedLine('stop.found.short.3');
 const LINE_DURATION_MS = 1000;
 
-function createPlayer(
-  playAudio = (): Promise<void> | null =>
-    new Promise((resolve) => setTimeout(resolve, LINE_DURATION_MS)),
-) {
+function createPlayer(playAudio = (): Promise<void> | null => waitForDelay(LINE_DURATION_MS)) {
   const startedLines: unknown[] = [];
   const signals: AbortSignal[] = [];
   const onQueueEnd = jest.fn();

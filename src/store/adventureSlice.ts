@@ -14,7 +14,7 @@ import {
   type StarCount,
 } from '../types/adventure';
 import type { PuzzleTier, PuzzleType } from '../types/curriculum';
-import { gameRecorded, profileDeleted } from './sharedActions';
+import { gameRecorded, profileDeleted, type ProfileAction } from './sharedActions';
 
 const adventureProgressSchema = z.object({
   /** In order of first completion. */
@@ -39,7 +39,6 @@ export const adventureStateSchema = z.record(z.string(), adventureProgressSchema
 
 export type AdventureProgress = z.infer<typeof adventureProgressSchema>;
 type AdventureState = z.infer<typeof adventureStateSchema>;
-type ProfileAction<Fields> = PayloadAction<{ profileId: string } & Fields>;
 
 interface ActivityScore {
   profileId: string;

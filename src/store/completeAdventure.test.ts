@@ -1,5 +1,6 @@
 import { DEFAULT_NOW, DEFAULT_PROFILE_ID } from '../../dev/seed/builders';
 import { openStore, seedProfile } from '../../dev/seed/seedStorage';
+import { createBlockingEngine } from '../../dev/testing/createBlockingEngine';
 import { createFakeStoreServices } from '../../dev/testing/createFakeStoreServices';
 import { solveLesson } from '../../dev/testing/solveLesson';
 import { solveRound } from '../../dev/testing/solvePuzzle';
@@ -7,23 +8,18 @@ import { getEarnedStars } from '../coaching/lesson/lessonReducer';
 import type { LiveGameEvent } from '../coaching/liveGame/liveGameReducer';
 import { PATH_NODES } from '../curriculum/path';
 import { chooseOpponentMove } from '../engine/chooseOpponentMove';
-import { createEngine } from '../engine/createEngine';
 import { getCurrentNode } from '../progress/path';
 import { createSeededRandom } from '../random/random';
 import type { PathNode } from '../types/adventure';
 import type { LiveGame } from '../types/liveGame';
+import { selectActiveLiveGame } from './activeProfileSelectors';
 import { nodeCompleted, selectAdventureProgress } from './adventureSlice';
 import type { AppStore } from './createAppStore';
-import {
-  applyLiveGameEvent,
-  recordFinishedGames,
-  selectActiveLiveGame,
-  startLiveGame,
-} from './liveGameThunks';
+import { applyLiveGameEvent, recordFinishedGames, startLiveGame } from './liveGameThunks';
 import { selectActiveProfile } from './profilesSlice';
 
 const CHILD_SEARCH_DEPTH = 3;
-const engine = createEngine({ yieldToHost: () => Promise.resolve() });
+const engine = createBlockingEngine();
 const random = createSeededRandom(1);
 let store: AppStore;
 

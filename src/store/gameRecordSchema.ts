@@ -1,9 +1,7 @@
-import { SQUARES } from 'chess.js';
 import { z } from 'zod';
 import { BIG_IDEA_IDS } from '../types/curriculum';
 import { GAME_RESULTS, GAME_SOURCES, STOP_KINDS, type GameRecord, type Stop } from '../types/game';
-
-const squareSchema = z.enum(SQUARES);
+import { colorSchema, squarePairSchema, squareSchema } from './chessSchemas';
 
 export const stopSchema = z.object({
   id: z.string(),
@@ -17,7 +15,7 @@ export const stopSchema = z.object({
   bestReply: z.string().nullable(),
   threatenedSquare: squareSchema,
   answerSquares: z.array(squareSchema),
-  attacks: z.array(z.object({ from: squareSchema, to: squareSchema })),
+  attacks: z.array(squarePairSchema),
   scoreDropCp: z.number(),
   childFirstTapCorrect: z.boolean(),
   childSolved: z.boolean(),
@@ -36,7 +34,7 @@ export const gameRecordSchema = z.object({
     engineLevel: z.int(),
     playedAt: z.string(),
     reviewed: z.boolean(),
-    childColor: z.enum(['w', 'b']),
+    childColor: colorSchema,
   }),
   stops: z.array(stopSchema),
 }) satisfies z.ZodType<GameRecord>;

@@ -4,16 +4,13 @@ import { convertToGameRecord } from '../coaching/liveGame/gameSummary';
 import { reduceLiveGame, type LiveGameEvent } from '../coaching/liveGame/liveGameReducer';
 import type { GameResult } from '../types/game';
 import type { LiveGame } from '../types/liveGame';
+import { selectActiveLiveGame } from './activeProfileSelectors';
 import { saveGameRecord } from './historyThunks';
 import { selectLiveGame } from './liveGamesSlice';
 import { selectActiveProfile, selectExplainedRules } from './profilesSlice';
-import type { AppThunk, RootState } from './rootReducer';
+import type { AppThunk } from './rootReducer';
 import { writeFailureChanged } from './sessionSlice';
 import { gameRecorded, liveGameUpdated } from './sharedActions';
-
-export function selectActiveLiveGame(state: RootState): LiveGame | undefined {
-  return selectLiveGame(state, selectActiveProfile(state).id);
-}
 
 /** Does nothing while the active child has a live game. */
 export function startLiveGame(nodeId: string | null): AppThunk {

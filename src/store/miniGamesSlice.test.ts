@@ -2,7 +2,8 @@ import { createGameRecord, createStop, DEFAULT_PROFILE_ID } from '../../dev/seed
 import { seedFailedStops } from '../../dev/seed/miniGames';
 import { openStore, seedProfile, seedStorage } from '../../dev/seed/seedStorage';
 import { createFakeStoreServices } from '../../dev/testing/createFakeStoreServices';
-import { listTierPuzzles, solveRound } from '../../dev/testing/solvePuzzle';
+import { solveRound } from '../../dev/testing/solvePuzzle';
+import { listTierPuzzles } from '../curriculum/puzzles';
 import { selectAdventureProgress } from './adventureSlice';
 import type { AppStore } from './createAppStore';
 import { createGameEntry } from './gameStorage';

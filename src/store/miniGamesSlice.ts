@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { INITIAL_MINI_GAME_PROGRESS, recordPuzzleScore } from '../progress/miniGameProgress';
 import type { PracticeRecord } from '../progress/miniGameRound';
@@ -9,7 +9,7 @@ import type { Stop } from '../types/game';
 import { puzzleScored } from './adventureSlice';
 import { stopSchema } from './gameRecordSchema';
 import { gameDeleted } from './historySlice';
-import { gameRecorded, profileDeleted } from './sharedActions';
+import { gameRecorded, profileDeleted, type ProfileAction } from './sharedActions';
 
 const reviewPuzzleSchema = stopSchema
   .pick({
@@ -44,7 +44,6 @@ const practiceRecordSchema = z.object({
 export const miniGamesStateSchema = z.record(z.string(), practiceRecordSchema);
 
 type MiniGamesState = Record<string, PracticeRecord>;
-type ProfileAction<Fields> = PayloadAction<{ profileId: string } & Fields>;
 
 const INITIAL_STATE: MiniGamesState = {};
 

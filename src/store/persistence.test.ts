@@ -3,10 +3,11 @@ import { createMemoryStorage, type MemoryStorage } from '../../dev/seed/createMe
 import { MATE_IN_ONE_MOVES, seedLiveGame } from '../../dev/seed/liveGames';
 import { openStore, seedGameRecord, seedProfile, seedStorage } from '../../dev/seed/seedStorage';
 import { createFakeStoreServices } from '../../dev/testing/createFakeStoreServices';
+import { selectActiveLiveGame } from './activeProfileSelectors';
 import { selectAdventureProgress } from './adventureSlice';
 import type { AppStore } from './createAppStore';
 import { loadGameRecords } from './historyThunks';
-import { applyLiveGameEvent, recordFinishedGames, selectActiveLiveGame } from './liveGameThunks';
+import { applyLiveGameEvent, recordFinishedGames } from './liveGameThunks';
 import { gameRecorded } from './sharedActions';
 
 const STATE_KEY = 'persist:pawnderly';

@@ -1,6 +1,8 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, type PayloadAction } from '@reduxjs/toolkit';
 import type { GameRecord } from '../types/game';
 import type { LiveGame } from '../types/liveGame';
+
+export type ProfileAction<Fields> = PayloadAction<{ profileId: string } & Fields>;
 
 /** Every slice that holds data per profile removes that profile's entry. */
 export const profileDeleted = createAction<string>('profileDeleted');

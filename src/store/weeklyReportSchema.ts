@@ -1,9 +1,7 @@
-import { SQUARES } from 'chess.js';
 import { z } from 'zod';
 import { BIG_IDEA_IDS } from '../types/curriculum';
 import { EXAMPLE_KINDS, type WeeklyReport } from '../types/report';
-
-const squareSchema = z.enum(SQUARES);
+import { colorSchema, squarePairSchema, squareSchema } from './chessSchemas';
 
 export const weeklyReportSchema = z.object({
   id: z.string(),
@@ -15,17 +13,11 @@ export const weeklyReportSchema = z.object({
   stopsSolved: z.int(),
   gameId: z.string(),
   playedAt: z.string(),
-  childColor: z.enum(['w', 'b']),
+  childColor: colorSchema,
   stop: z.object({ id: z.string(), childSolved: z.boolean() }).nullable(),
   positionFen: z.string(),
   exampleKind: z.enum(EXAMPLE_KINDS),
-  arrows: z.array(
-    z.object({
-      from: squareSchema,
-      to: squareSchema,
-      kind: z.enum(['threat', 'suggestion', 'path']),
-    }),
-  ),
+  arrows: z.array(squarePairSchema.extend({ kind: z.enum(['threat', 'suggestion', 'path']) })),
   childSquare: squareSchema.nullable(),
   opponentSquare: squareSchema.nullable(),
 }) satisfies z.ZodType<WeeklyReport>;

@@ -39,3 +39,12 @@ export interface BoardMarks {
   arrows?: readonly BoardArrow[];
   movePreview?: MovePreview | null;
 }
+
+/** `move` lets the side to move play, `tap` reports single squares, and `none` ignores touches. */
+export type BoardInputMode = 'move' | 'tap' | 'none';
+
+/** A position on the board, with the move that led to it. */
+export interface DisplayedPosition {
+  fen: string;
+  lastMove: SquarePair | null;
+}

@@ -33,3 +33,10 @@ export const TYPOGRAPHY = {
   body: { fontFamily: 'Lexend_400Regular', fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: 'Lexend_400Regular', fontSize: 15, lineHeight: 20 },
 };
+
+/** The style of content that is full width on a phone and centered on a tablet. */
+export const CENTERED_COLUMN = {
+  width: '100%',
+  maxWidth: SIZE.maxContentWidth,
+  alignSelf: 'center',
+} as const;

@@ -1,5 +1,4 @@
-import { isCapture, listWinningCaptures } from '../../../src/coaching/risk/captures';
-import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
+import { isCapture, listWinningCaptures } from '../../../src/engine/captures';
 import {
   EXCHANGE_VALUES_CP,
   getCapturedType,
@@ -11,10 +10,11 @@ import {
   type EncodedMove,
 } from '../../../src/engine/encoding';
 import { generateLegalMoves, generateLegalTacticalMoves } from '../../../src/engine/legalMoves';
+import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { getMaterialGain } from '../../../src/engine/staticExchange';
-import { findCheapestMove } from '../../../src/games/answers/tactics';
+import { findCheapestMove } from '../../../src/engine/tactics';
 import type { UciMove } from '../../../src/types/chess';
 import { gainsAtLeast, measureBestGain, SHALLOW_DEPTH } from './materialSearch';
 import {

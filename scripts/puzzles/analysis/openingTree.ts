@@ -1,5 +1,4 @@
-import { isCapture } from '../../../src/coaching/risk/captures';
-import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
+import { isCapture } from '../../../src/engine/captures';
 import {
   getMovedType,
   KING,
@@ -9,10 +8,11 @@ import {
   type EncodedMove,
 } from '../../../src/engine/encoding';
 import { generateLegalMoves } from '../../../src/engine/legalMoves';
+import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { formatFen, parseFen } from '../../../src/engine/positionFen';
-import { allowsMateInOne, findWinningReply } from '../../../src/games/answers/tactics';
+import { allowsMateInOne, findWinningReply } from '../../../src/engine/tactics';
 import { removeCompletedTask } from '../../../src/games/opening';
 import { createSeededRandom } from '../../../src/random/random';
 import type { UciMove } from '../../../src/types/chess';

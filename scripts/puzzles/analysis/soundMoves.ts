@@ -1,4 +1,3 @@
-import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
 import {
   getDestination,
   getMovedType,
@@ -6,11 +5,12 @@ import {
   type EncodedMove,
 } from '../../../src/engine/encoding';
 import { getCenterDistance } from '../../../src/engine/geometry';
+import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { formatFen } from '../../../src/engine/positionFen';
 import { getMaterialGain } from '../../../src/engine/staticExchange';
-import { findWinningReply } from '../../../src/games/answers/tactics';
+import { findWinningReply } from '../../../src/engine/tactics';
 import { cachedEngine } from '../cachedEngine';
 import { findCorrectedVerdict } from '../corrections';
 import { gainsAtLeast, PAWN_CP, SHALLOW_DEPTH } from './materialSearch';

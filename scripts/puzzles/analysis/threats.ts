@@ -1,6 +1,5 @@
-import { listWinningCaptures } from '../../../src/coaching/risk/captures';
-import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
 import { canAttack, findCheapestAttacker, findXrayAttacker } from '../../../src/engine/attacks';
+import { listWinningCaptures } from '../../../src/engine/captures';
 import {
   BLACK,
   COLOR_SHIFT,
@@ -17,8 +16,9 @@ import {
 } from '../../../src/engine/encoding';
 import { BOARD_SQUARES } from '../../../src/engine/geometry';
 import { generateLegalMoves, isMatingMove } from '../../../src/engine/legalMoves';
+import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import type { Position } from '../../../src/engine/Position';
-import { allowsMateInOne, findMatingMove } from '../../../src/games/answers/tactics';
+import { allowsMateInOne, findMatingMove } from '../../../src/engine/tactics';
 
 export function getPieceType({ board }: Position, square: number): number {
   return board.pieces[square] & TYPE_MASK;

@@ -1,14 +1,14 @@
-import { getKingRegion } from '../../../src/chess/kingRegion';
+import { getKingRegionSize } from '../../../src/chess/kingRegion';
 import { BLACK, type EncodedMove } from '../../../src/engine/encoding';
 import { getCenterDistance } from '../../../src/engine/geometry';
 import { generateLegalMoves } from '../../../src/engine/legalMoves';
+import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { formatFen, parseFen } from '../../../src/engine/positionFen';
-import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
+import { forcesMateInTwo, isCheckingMove } from '../../../src/engine/tactics';
 import { chooseKingReply, keepsForcedWin } from '../../../src/games/answers/bareKing';
 import { chooseTechniqueMove } from '../../../src/games/answers/matingTechnique';
-import { forcesMateInTwo, isCheckingMove } from '../../../src/games/answers/tactics';
 import { listThreats } from '../analysis/threats';
 import type { PuzzleDraft } from '../PuzzleGroup';
 import { isInRange, type Range } from '../sampling/thinning';
@@ -31,7 +31,7 @@ function playTechnique(fen: string): EncodedMove[] {
 }
 
 function countRegionSquares(position: Position): number {
-  return getKingRegion(formatFen(position), 'b').length;
+  return getKingRegionSize(formatFen(position), 'b');
 }
 
 export function composeCatchKing(

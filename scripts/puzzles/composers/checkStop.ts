@@ -3,8 +3,7 @@ import {
   isCapture,
   listVictimSquares,
   listWinningCaptures,
-} from '../../../src/coaching/risk/captures';
-import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
+} from '../../../src/engine/captures';
 import {
   BLACK,
   getCapturedType,
@@ -18,10 +17,11 @@ import {
 } from '../../../src/engine/encoding';
 import { getKingDistance } from '../../../src/engine/geometry';
 import { generateLegalMoves } from '../../../src/engine/legalMoves';
+import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci, getSquareName } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { formatFen } from '../../../src/engine/positionFen';
-import { findMatingMove } from '../../../src/games/answers/tactics';
+import { findMatingMove } from '../../../src/engine/tactics';
 import {
   findShieldedSquare,
   getPieceType,

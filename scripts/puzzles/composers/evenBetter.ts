@@ -9,11 +9,7 @@ import { generateLegalTacticalMoves } from '../../../src/engine/legalMoves';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { evaluateExchange, getMaterialGain } from '../../../src/engine/staticExchange';
-import {
-  findCheapestMove,
-  findMatingMove,
-  findWinningReply,
-} from '../../../src/games/answers/tactics';
+import { findCheapestMove, findMatingMove, findWinningReply } from '../../../src/engine/tactics';
 import type { UciMove } from '../../../src/types/chess';
 import type { EvenBetterPuzzle } from '../../../src/types/puzzle';
 import { listCombinations } from '../analysis/combinations';

@@ -1,4 +1,3 @@
-import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
 import {
   BISHOP,
   BLACK,
@@ -14,14 +13,11 @@ import {
 } from '../../../src/engine/encoding';
 import { getKingDistance } from '../../../src/engine/geometry';
 import { generateLegalMoves } from '../../../src/engine/legalMoves';
+import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { getMaterialGain } from '../../../src/engine/staticExchange';
-import {
-  findCheapestMove,
-  forcesMateInTwo,
-  isCheckingMove,
-} from '../../../src/games/answers/tactics';
+import { findCheapestMove, forcesMateInTwo, isCheckingMove } from '../../../src/engine/tactics';
 import type { UciMove } from '../../../src/types/chess';
 import { listMatingMoves } from '../analysis/threats';
 import { createAnswerFields } from '../answerLines';

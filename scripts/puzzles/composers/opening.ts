@@ -3,8 +3,8 @@ import { generateLegalMoves } from '../../../src/engine/legalMoves';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { formatFen } from '../../../src/engine/positionFen';
-import { findWinningReply } from '../../../src/games/answers/tactics';
-import { listUndevelopedPieces } from '../../../src/games/opening';
+import { findWinningReply } from '../../../src/engine/tactics';
+import { countTask, listUndevelopedPieces } from '../../../src/games/opening';
 import type { UciMove } from '../../../src/types/chess';
 import type { OpeningTask } from '../../../src/types/puzzle';
 import { measureBestGain, SHALLOW_DEPTH } from '../analysis/materialSearch';
@@ -21,10 +21,6 @@ export interface OpeningOptions {
   /** The badges, or else their number when they are all that White has left to develop. */
   tasks: readonly OpeningTask[] | number;
   threat: 'none' | 'atStart' | 'afterFirstMove';
-}
-
-function countTask(tasks: readonly OpeningTask[], task: OpeningTask): number {
-  return tasks.filter((other) => other === task).length;
 }
 
 function resolveTasks(fen: string, tasks: OpeningOptions['tasks']): readonly OpeningTask[] | null {

@@ -1,6 +1,5 @@
-import { getSquarePair, isCapture } from '../../../src/coaching/risk/captures';
-import { inspectAfterMoves } from '../../../src/coaching/risk/variations';
 import { isPathClear } from '../../../src/engine/attacks';
+import { getSquarePair, isCapture } from '../../../src/engine/captures';
 import {
   BLACK,
   getCapturedType,
@@ -12,13 +11,10 @@ import {
 } from '../../../src/engine/encoding';
 import { getCenterDistance, getKingDistance } from '../../../src/engine/geometry';
 import { generateLegalMoves } from '../../../src/engine/legalMoves';
+import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci, getSquareName } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
-import {
-  allowsMateInOne,
-  findCheapestMove,
-  findWinningReply,
-} from '../../../src/games/answers/tactics';
+import { allowsMateInOne, findCheapestMove, findWinningReply } from '../../../src/engine/tactics';
 import type { RescuePuzzle } from '../../../src/types/puzzle';
 import {
   CONFIRMATION_DEPTH,

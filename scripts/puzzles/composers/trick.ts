@@ -1,5 +1,5 @@
-import { isCapture, listWinningCaptures } from '../../../src/coaching/risk/captures';
 import { RISK_THRESHOLD_CP } from '../../../src/coaching/risk/thresholds';
+import { isCapture, listWinningCaptures } from '../../../src/engine/captures';
 import { getDestination, getRank, WHITE, type EncodedMove } from '../../../src/engine/encoding';
 import { generateLegalMoves } from '../../../src/engine/legalMoves';
 import { convertToUci, getSquareName } from '../../../src/engine/notation';
@@ -10,7 +10,7 @@ import {
   findCheapestMove,
   findWinningReply,
   isCheckingMove,
-} from '../../../src/games/answers/tactics';
+} from '../../../src/engine/tactics';
 import { listCombinations, type TacticMotif } from '../analysis/combinations';
 import {
   CONFIRMATION_DEPTH,

@@ -1,5 +1,5 @@
 import { isLightSquare } from '../../../src/chess/squares';
-import { isCapture } from '../../../src/coaching/risk/captures';
+import { isCapture } from '../../../src/engine/captures';
 import {
   KING,
   NO_MOVE,
@@ -13,7 +13,7 @@ import { generateLegalMoves } from '../../../src/engine/legalMoves';
 import { getSquareName } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { isLosingExchange } from '../../../src/engine/staticExchange';
-import { isCheckingMove } from '../../../src/games/answers/tactics';
+import { isCheckingMove } from '../../../src/engine/tactics';
 import type { RandomNumberGenerator } from '../../../src/random/random';
 import { getPieceType, listPieceSquares } from '../analysis/threats';
 import { involvesSpecialMove, isOpponentInCheck } from './plausibility';

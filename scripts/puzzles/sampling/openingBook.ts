@@ -1,5 +1,5 @@
 import { STANDARD_START_FEN } from '../../../src/chess/fen';
-import { isCapture } from '../../../src/coaching/risk/captures';
+import { isCapture } from '../../../src/engine/captures';
 import {
   BISHOP,
   EN_PASSANT_FLAG,

@@ -1,8 +1,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { createPositionAfterMoves } from '../../../src/engine/moveSequences';
 import type { Position } from '../../../src/engine/Position';
 import { formatFen, parseFen } from '../../../src/engine/positionFen';
-import { playMoves } from '../../../src/games/answers/answerResults';
 import { createSeededRandom } from '../../../src/random/random';
 import type { UciMove } from '../../../src/types/chess';
 import { cachedEngine } from '../cachedEngine';
@@ -32,7 +32,7 @@ async function playGame(seed: number): Promise<string> {
       break;
     }
     moves.push(bestMove);
-    fen = formatFen(playMoves(fen, [bestMove]));
+    fen = formatFen(createPositionAfterMoves(fen, [bestMove]));
   }
   return `${startFen};${moves.join(' ')}`;
 }
@@ -46,7 +46,7 @@ function readGame(gameIndex: number): Position[] {
   const [startFen, moves] = readFileSync(GAMES_PATH, 'utf8').split('\n')[gameIndex].split(';');
   const positions = [parseFen(startFen)];
   for (const move of moves.trim().split(' ')) {
-    positions.push(playMoves(formatFen(positions[positions.length - 1]), [move]));
+    positions.push(createPositionAfterMoves(formatFen(positions[positions.length - 1]), [move]));
   }
   return positions;
 }

@@ -2,10 +2,10 @@ import { findKingSquare } from '../../../src/chess/fen';
 import { RISK_THRESHOLD_CP } from '../../../src/coaching/risk/thresholds';
 import type { EncodedMove } from '../../../src/engine/encoding';
 import { generateLegalMoves } from '../../../src/engine/legalMoves';
+import { createPositionAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci } from '../../../src/engine/notation';
 import { formatFen, parseFen } from '../../../src/engine/positionFen';
 import { countPliesToMate } from '../../../src/engine/scores';
-import { playMoves } from '../../../src/games/answers/answerResults';
 import { removeCompletedTask } from '../../../src/games/opening';
 import type { UciMove } from '../../../src/types/chess';
 import type { OpeningTask } from '../../../src/types/puzzle';
@@ -110,7 +110,7 @@ function listTasksAfter(
   if (moves.length === 0) {
     return tasks;
   }
-  const nextFen = formatFen(playMoves(fen, moves.slice(0, 2)));
+  const nextFen = formatFen(createPositionAfterMoves(fen, moves.slice(0, 2)));
   return listTasksAfter(nextFen, removeCompletedTask(tasks, fen, moves[0]), moves.slice(2));
 }
 

@@ -4,14 +4,13 @@ import { formatUciMove, parseUciMove } from '../../chess/uci';
 import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { Square, UciMove } from '../../types/chess';
 import type { CollectTask, MoveTask, TapTask } from '../../types/lesson';
+import { getDisplayedPosition } from '../getDisplayedPosition';
+import { HINT_MISS_COUNT, REVEAL_MISS_COUNT } from '../missCounts';
 import { findRefutation } from './findRefutation';
 import {
-  applyLessonMove,
   getCollectorSquare,
   getCurrentStep,
-  HINT_MISS_COUNT,
   listRemainingSquares,
-  REVEAL_MISS_COUNT,
   type LessonEvent,
   type LessonProgress,
   type LessonState,
@@ -51,7 +50,7 @@ export function completeStep(
 }
 
 function playMistake(state: LessonProgress, move: UciMove): LessonState {
-  const position = applyLessonMove(state.position, move);
+  const position = getDisplayedPosition(state.position.fen, move);
   const refutation = findRefutation(state.position.fen, move);
   return {
     ...state,
@@ -78,7 +77,7 @@ function handleTap(state: LessonState, { answerSquares }: TapTask, square: Squar
 function handleMove(state: LessonState, task: MoveTask, move: UciMove): LessonState {
   return task.acceptedMoves.includes(move)
     ? completeStep(
-        { ...state, position: applyLessonMove(state.position, move) },
+        { ...state, position: getDisplayedPosition(state.position.fen, move) },
         task.followUpMoves,
       )
     : playMistake(state, move);
@@ -105,7 +104,7 @@ function handleCollectMove(state: LessonState, task: CollectTask, move: UciMove)
   if (from !== getCollectorSquare(state, task)) {
     return playMistake(state, move);
   }
-  const { fen, lastMove } = applyLessonMove(state.position, move);
+  const { fen, lastMove } = getDisplayedPosition(state.position.fen, move);
   const nextState = {
     ...state,
     position: { fen: setSideToMove(fen, 'w'), lastMove },

@@ -1,23 +1,17 @@
-import { getSideToMove, parsePlacement } from '../../chess/fen';
+import { getAttackMarks, getMateMarks } from '../../chess/boardMarks';
+import { parsePlacement } from '../../chess/fen';
 import { getKingRegion } from '../../chess/kingRegion';
-import { getOppositeColor, MATERIAL_VALUES } from '../../chess/pieces';
-import {
-  findCheckedKing,
-  getLegalDestinations,
-  getPositionStatus,
-  listAttackers,
-} from '../../chess/rules';
+import { MATERIAL_VALUES } from '../../chess/pieces';
+import { getLegalDestinations, getPositionStatus, listKingAttacks } from '../../chess/rules';
 import { parseUciMove } from '../../chess/uci';
-import { getAttackMarks, getMateMarks } from '../../games/presenters/sharedMarks';
 import type { BoardMarks } from '../../types/board';
 import type { Square } from '../../types/chess';
+import { HINT_MISS_COUNT, REVEAL_MISS_COUNT } from '../missCounts';
 import { findRouteMove } from './findRouteMove';
 import {
   getCollectorSquare,
   getCurrentStep,
-  HINT_MISS_COUNT,
   listRemainingSquares,
-  REVEAL_MISS_COUNT,
   type LessonState,
 } from './lessonState';
 
@@ -27,15 +21,11 @@ export interface LessonMarks extends BoardMarks {
 }
 
 function getCheckMarks(fen: string): LessonMarks {
-  const kingSquare = findCheckedKing(fen);
-  if (!kingSquare) {
+  const checks = listKingAttacks(fen);
+  if (checks.length === 0) {
     return {};
   }
-  if (getPositionStatus(fen) === 'checkmate') {
-    return getMateMarks(fen);
-  }
-  const attackerSquares = listAttackers(fen, kingSquare, getOppositeColor(getSideToMove(fen)));
-  return getAttackMarks(attackerSquares.map((from) => ({ from, to: kingSquare })));
+  return getPositionStatus(fen) === 'checkmate' ? getMateMarks(fen) : getAttackMarks(checks);
 }
 
 function getPositionMarks(state: LessonState): LessonMarks {

@@ -3,12 +3,12 @@ import { getPositionStatus } from '../../chess/rules';
 import { LESSONS } from '../../curriculum/lessons';
 import { calculateLessonStars } from '../../progress/stars';
 import type { LessonId, StarCount } from '../../types/adventure';
+import type { DisplayedPosition } from '../../types/board';
+import { getDisplayedPosition } from '../getDisplayedPosition';
 import { completeStep, handleAnswer, recordMiss } from './lessonAnswers';
 import {
-  applyLessonMove,
   getCurrentStep,
   type LessonEvent,
-  type LessonPosition,
   type LessonProgress,
   type LessonState,
 } from './lessonState';
@@ -48,7 +48,7 @@ function startStep(
   return introMove ? { ...progress, phase: 'playingIntro', introMove } : askPrompt(progress);
 }
 
-function rewindMistake(state: LessonProgress, position: LessonPosition): LessonState {
+function rewindMistake(state: LessonProgress, position: DisplayedPosition): LessonState {
   const { fen } = state.position;
   const isStalemate = hasBareKing(fen, 'b') && getPositionStatus(fen) === 'stalemate';
   return recordMiss({ ...state, position }, isStalemate ? ['lesson.stalemate'] : []);
@@ -57,19 +57,22 @@ function rewindMistake(state: LessonProgress, position: LessonPosition): LessonS
 function advancePhase(state: LessonState): LessonState {
   switch (state.phase) {
     case 'playingIntro':
-      return askPrompt({ ...state, position: applyLessonMove(state.position, state.introMove) });
+      return askPrompt({
+        ...state,
+        position: getDisplayedPosition(state.position.fen, state.introMove),
+      });
     case 'playingMistake':
       return state.refutation
         ? {
             ...state,
-            position: applyLessonMove(state.position, state.refutation),
+            position: getDisplayedPosition(state.position.fen, state.refutation),
             refutation: null,
           }
         : rewindMistake(state, state.positionBefore);
     case 'playingFollowUp': {
       const [move, ...pendingMoves] = state.pendingMoves;
       return completeStep(
-        { ...state, position: applyLessonMove(state.position, move) },
+        { ...state, position: getDisplayedPosition(state.position.fen, move) },
         pendingMoves,
       );
     }

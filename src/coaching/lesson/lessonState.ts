@@ -1,22 +1,14 @@
-import { applyMove } from '../../chess/rules';
 import { LESSONS, type LessonStepId } from '../../curriculum/lessons';
 import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { LessonId } from '../../types/adventure';
-import type { Square, SquarePair, UciMove } from '../../types/chess';
+import type { DisplayedPosition } from '../../types/board';
+import type { Square, UciMove } from '../../types/chess';
 import type { CollectTask, LessonStep } from '../../types/lesson';
-
-export const HINT_MISS_COUNT = 1;
-export const REVEAL_MISS_COUNT = 2;
-
-export interface LessonPosition {
-  fen: string;
-  lastMove: SquarePair | null;
-}
 
 export interface LessonProgress {
   lessonId: LessonId;
   stepIndex: number;
-  position: LessonPosition;
+  position: DisplayedPosition;
   /** The answers tapped or the stars collected in this step. */
   foundSquares: readonly Square[];
   movesSinceStarCount: number;
@@ -32,7 +24,7 @@ export type LessonState = LessonProgress &
   (
     | { phase: 'playingIntro'; introMove: UciMove }
     | { phase: 'awaitingAnswer' }
-    | { phase: 'playingMistake'; refutation: UciMove | null; positionBefore: LessonPosition }
+    | { phase: 'playingMistake'; refutation: UciMove | null; positionBefore: DisplayedPosition }
     | { phase: 'playingFollowUp'; pendingMoves: readonly UciMove[] }
     | { phase: 'praising' }
     | { phase: 'finished' }
@@ -48,11 +40,6 @@ export type LessonEvent =
 
 export function getCurrentStep({ lessonId, stepIndex }: LessonProgress): LessonStep<LessonStepId> {
   return LESSONS[lessonId].steps[stepIndex];
-}
-
-export function applyLessonMove({ fen }: LessonPosition, move: UciMove): LessonPosition {
-  const { from, to, fenAfter } = applyMove(fen, move);
-  return { fen: fenAfter, lastMove: { from, to } };
 }
 
 export function listRemainingSquares(state: LessonProgress, squares: readonly Square[]): Square[] {

@@ -1,13 +1,10 @@
+import { getPrizeValue } from '../../../dev/testing/getGainValue';
 import { getIncorrectAnswer, playAnswers, solvePuzzle } from '../../../dev/testing/solvePuzzle';
 import { PUZZLES } from '../../curriculum/puzzles';
 import { calculatePrize } from '../../games/evenBetter';
 import { calculateWonPrize } from '../../games/presenters/prizes';
 import { PUZZLE_TYPES } from '../../types/curriculum';
-import type { Prize, Puzzle } from '../../types/puzzle';
-
-function getPrizeValue(prize: Prize | null) {
-  return prize?.kind === 'mate' ? Infinity : (prize?.netValue ?? 0);
-}
+import type { Puzzle } from '../../types/puzzle';
 
 function calculateWonValue(puzzle: Puzzle) {
   return getPrizeValue(calculateWonPrize(solvePuzzle(playAnswers(puzzle)).position));

@@ -1,9 +1,9 @@
 import { createStop } from '../../../dev/seed/builders';
-import { createEngine } from '../../engine/createEngine';
+import { createBlockingEngine } from '../../../dev/testing/createBlockingEngine';
 import { convertToReviewPuzzle } from '../../progress/reviewSchedule';
 import { checkReviewMove } from './checkReviewMove';
 
-const engine = createEngine({ yieldToHost: () => Promise.resolve() });
+const engine = createBlockingEngine();
 const HANGING_KNIGHT_PUZZLE = convertToReviewPuzzle(createStop());
 
 test.each(['f1b5', 'b1c3', 'a2a3'])('accepts the safe move %s', async (move) => {

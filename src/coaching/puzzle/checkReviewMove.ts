@@ -1,6 +1,7 @@
 import type { Engine } from '../../engine/Engine';
 import { acceptMove, createMiss } from '../../games/answers/answerResults';
 import { calculatePrize } from '../../games/evenBetter';
+import { createPuzzlePosition } from '../../games/puzzleRules';
 import type { UciMove } from '../../types/chess';
 import type { StopKind } from '../../types/game';
 import type { ReviewPuzzle } from '../../types/miniGame';
@@ -21,10 +22,11 @@ const MISSES_BY_STOP_KIND: Record<StopKind, { reason: MissReason; showsReply: bo
 /** Accepts every move that the risk rule passes and that does not repeat the original mistake. */
 export async function checkReviewMove(
   engine: Engine,
-  { fen, kind, attemptedMove, bestMove }: ReviewPuzzle,
+  puzzle: ReviewPuzzle,
   move: UciMove,
   signal?: AbortSignal,
 ): Promise<AnswerResult> {
+  const { fen, kind, attemptedMove, bestMove } = puzzle;
   // `bestMove` is what the reveal shows, so it must pass even if a newer engine disagrees with it.
   const risk = move === bestMove ? null : await assessMoveRisk(engine, fen, move, { signal });
   if (risk) {
@@ -38,5 +40,5 @@ export async function checkReviewMove(
   if (kind === 'missedCapture' && calculatePrize(fen, move) === null) {
     return createMiss('prizeNotCaptured');
   }
-  return acceptMove({ fen, turns: [], foundSquares: [] }, move, null);
+  return acceptMove(createPuzzlePosition(puzzle), move, null);
 }

@@ -17,7 +17,7 @@ function getRevealCue(puzzle: PlayablePuzzle, position: PuzzlePosition): PuzzleC
       marks: { glowSquares: [square], pointerSquare: square },
     };
   }
-  const move = puzzle.type === 'review' ? puzzle.bestMove : findCorrectMove(puzzle, position);
+  const move = findCorrectMove(puzzle, position);
   const { from, to } = parseUciMove(move);
   return {
     lineIds: ['puzzle.reveal.move'],

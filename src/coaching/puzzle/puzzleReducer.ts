@@ -24,10 +24,7 @@ export function createPuzzleState({
   const progress: PuzzleProgress = {
     puzzle,
     variantIndex,
-    position:
-      puzzle.type === 'review'
-        ? { fen: puzzle.fen, turns: [], foundSquares: [] }
-        : createPuzzlePosition(puzzle),
+    position: createPuzzlePosition(puzzle),
     board: { fen: puzzle.fen, lastMove: null },
     missCount: 0,
     cue: intro ?? { lineIds: [] },

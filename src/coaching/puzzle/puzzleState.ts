@@ -1,6 +1,7 @@
 import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { StarCount } from '../../types/adventure';
-import type { Square, SquarePair, UciMove } from '../../types/chess';
+import type { DisplayedPosition } from '../../types/board';
+import type { Square, UciMove } from '../../types/chess';
 import type { PlayablePuzzle, PuzzleCue, PuzzleIntro, ReviewPuzzle } from '../../types/miniGame';
 import type { AnswerResult, MissReason, PuzzlePosition } from '../../types/puzzle';
 
@@ -20,7 +21,7 @@ export interface PuzzleProgress {
   /** The position after the correct answers so far. */
   position: PuzzlePosition;
   /** What the board shows, which includes an incorrect move until it is rewound. */
-  board: { fen: string; lastMove: SquarePair | null };
+  board: DisplayedPosition;
   missCount: number;
   cue: PuzzleCue;
   /** Rises whenever `cue.lineIds` are to be spoken. */

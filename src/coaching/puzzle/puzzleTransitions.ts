@@ -1,17 +1,17 @@
+import { getAttackMarks } from '../../chess/boardMarks';
 import { applyMove } from '../../chess/rules';
 import { parseUciMove } from '../../chess/uci';
 import { pickLineVariant } from '../../curriculum/speechLines';
-import { findRecapture } from '../../games/presenters/findRecapture';
-import { getAttackMarks } from '../../games/presenters/sharedMarks';
+import { findRecapture } from '../../games/answers/findRecapture';
 import { getMiniGame } from '../../games/registry';
 import { calculatePuzzleStars } from '../../progress/stars';
 import type { UciMove } from '../../types/chess';
 import type { PuzzleCue, PuzzleMarks } from '../../types/miniGame';
 import type { AcceptedAnswer, MissedAnswer, MissReason } from '../../types/puzzle';
+import { getDisplayedPosition } from '../getDisplayedPosition';
+import { REVEAL_MISS_COUNT } from '../missCounts';
 import { getPromptCue } from './puzzleCues';
 import type { HelpLevel, PuzzleProgress, PuzzleState } from './puzzleState';
-
-const MISSES_BEFORE_REVEAL = 2;
 
 function startCue(state: PuzzleProgress, cue: PuzzleCue): PuzzleProgress {
   return { ...state, cue, cueIndex: state.cueIndex + 1 };
@@ -27,8 +27,7 @@ export function playBoardMove(
   move: UciMove,
   marks?: PuzzleMarks,
 ): PuzzleProgress {
-  const { from, to, fenAfter } = applyMove(state.board.fen, move);
-  return { ...replaceMarks(state, marks), board: { fen: fenAfter, lastMove: { from, to } } };
+  return { ...replaceMarks(state, marks), board: getDisplayedPosition(state.board.fen, move) };
 }
 
 /** Rewinds whatever the board shows beyond `state.position`. */
@@ -44,12 +43,12 @@ export function askForAnswer(state: PuzzleProgress, helpLevel: HelpLevel): Puzzl
 }
 
 export function askAfterMiss(state: PuzzleProgress): PuzzleState {
-  return askForAnswer(state, state.missCount < MISSES_BEFORE_REVEAL ? 'hint' : 'reveal');
+  return askForAnswer(state, state.missCount < REVEAL_MISS_COUNT ? 'hint' : 'reveal');
 }
 
 /** After a reveal, every later step has its hint. An unchanged prompt is not spoken again. */
 export function askAfterCorrectAnswer(state: PuzzleProgress): PuzzleState {
-  const nextState = askForAnswer(state, state.missCount < MISSES_BEFORE_REVEAL ? 'none' : 'hint');
+  const nextState = askForAnswer(state, state.missCount < REVEAL_MISS_COUNT ? 'none' : 'hint');
   const isRepetition = nextState.promptLineIds.join() === state.promptLineIds.join();
   return isRepetition ? { ...nextState, cue: { ...nextState.cue, lineIds: [] } } : nextState;
 }
@@ -101,7 +100,7 @@ function praiseSolution(state: PuzzleProgress): PuzzleState {
   const { puzzle, position, variantIndex, missCount } = state;
   const praise = getMiniGame(puzzle.type).getPraise(puzzle, position, variantIndex);
   const lineIds =
-    missCount < MISSES_BEFORE_REVEAL
+    missCount < REVEAL_MISS_COUNT
       ? praise.lineIds
       : [...praise.lineIds.slice(0, -1), pickLineVariant('puzzle.solvedAfterReveal', variantIndex)];
   return {

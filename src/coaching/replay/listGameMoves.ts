@@ -1,6 +1,7 @@
 import { loadPosition } from '../../chess/rules';
 import { parseStoredPgn } from '../../chess/storedPgn';
 import { formatUciMove } from '../../chess/uci';
+import { waitForDelay } from '../../timing/waitForDelay';
 import { deriveMoveFacts, type MoveFacts } from './moveFacts';
 
 /** chess.js takes milliseconds per ply on Hermes, so a whole game in one task would block touches. */
@@ -15,7 +16,7 @@ export async function listGameMoves(pgn: string): Promise<MoveFacts[]> {
     const move = position.move(san);
     moves.push(deriveMoveFacts(move.before, formatUciMove(move)));
     if (moves.length % PLIES_PER_TASK === 0) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await waitForDelay(0);
     }
   }
   return moves;

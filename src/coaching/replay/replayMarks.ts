@@ -2,9 +2,9 @@ import { parsePlacement } from '../../chess/fen';
 import { parseUciMove } from '../../chess/uci';
 import type { BoardMarks } from '../../types/board';
 import type { Stop } from '../../types/game';
-import { getRevealMarks } from '../liveGame/liveGameBoard';
-import { findCurrentStop, type ReplayState } from './replayState';
 import { isMissedOpportunity } from '../isMissedOpportunity';
+import { getStopRevealMarks } from '../stopMarks';
+import { findCurrentStop, type ReplayState } from './replayState';
 
 function getQuestionMarks(stop: Stop, tryCount: number): BoardMarks {
   const { from, to } = parseUciMove(stop.attemptedMove);
@@ -22,7 +22,7 @@ export function getReplayMarks(state: ReplayState): BoardMarks {
   const stop = findCurrentStop(state);
   if (stop && state.phase === 'showingMistake') {
     // Marking a missed opportunity would give the answer away.
-    return isMissedOpportunity(stop.kind) ? { lastMove } : getRevealMarks(stop, fen);
+    return isMissedOpportunity(stop.kind) ? { lastMove } : getStopRevealMarks(stop, fen);
   }
   if (stop && state.phase === 'awaitingTry') {
     return getQuestionMarks(stop, state.tryCount);

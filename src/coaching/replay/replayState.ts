@@ -1,5 +1,6 @@
-import type { SpeechLineId } from '../../curriculum/speechLines';
-import type { SquarePair, UciMove } from '../../types/chess';
+import type { SpeechSequence } from '../../curriculum/speechLines';
+import type { DisplayedPosition } from '../../types/board';
+import type { UciMove } from '../../types/chess';
 import type { SpeechLine } from '../../types/coach';
 import type { GameRecord, Stop } from '../../types/game';
 import type { TryGrade } from './gradeTry';
@@ -14,8 +15,6 @@ export interface ReplayPlan {
   highlightPly: number | null;
 }
 
-type ReplayLines = readonly (SpeechLineId | SpeechLine)[];
-
 export interface ReplayProgress {
   plan: ReplayPlan;
   /** The game as it is to be saved, with the outcome of each try. */
@@ -28,8 +27,8 @@ export interface ReplayProgress {
   tryCount: number;
   /** The number of the game's own plies on the board. */
   playedPlyCount: number;
-  position: { fen: string; lastMove: SquarePair | null };
-  lines: ReplayLines;
+  position: DisplayedPosition;
+  lines: SpeechSequence;
   /** Increases whenever `lines` are to be spoken anew. */
   cueIndex: number;
 }
@@ -69,6 +68,6 @@ export function getTargetPlyCount(state: ReplayProgress): number {
   return targetPly === null ? state.plan.moves.length : targetPly - 1;
 }
 
-export function startCue(state: ReplayProgress, lines: ReplayLines): ReplayProgress {
+export function startCue(state: ReplayProgress, lines: SpeechSequence): ReplayProgress {
   return { ...state, lines, cueIndex: state.cueIndex + 1 };
 }

@@ -1,8 +1,8 @@
-import { applyMove } from '../../chess/rules';
 import { getBigIdea } from '../../curriculum/bigIdeas';
 import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { UciMove } from '../../types/chess';
 import type { GameRecord, Stop } from '../../types/game';
+import { getDisplayedPosition } from '../getDisplayedPosition';
 import { isPassingGrade, type TryGrade } from './gradeTry';
 import { classifyMove, deriveMoveFacts } from './moveFacts';
 import { startCue, type ReplayProgress, type ReplayState } from './replayState';
@@ -13,8 +13,7 @@ const BEST_TRY_LINE_IDS = ['replay.bestTry.1', 'replay.bestTry.2', 'replay.bestT
 
 /** Plays `move` in the position of `stop`. */
 export function showMove(state: ReplayProgress, stop: Stop, move: UciMove): ReplayProgress {
-  const { from, to, fenAfter } = applyMove(stop.fen, move);
-  return { ...state, position: { fen: fenAfter, lastMove: { from, to } } };
+  return { ...state, position: getDisplayedPosition(stop.fen, move) };
 }
 
 function rewindToStop(state: ReplayProgress, stop: Stop, lineId: SpeechLineId): ReplayProgress {

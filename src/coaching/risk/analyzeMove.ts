@@ -1,6 +1,7 @@
 import { getPromotionType, NO_PIECE, type EncodedMove } from '../../engine/encoding';
 import type { Engine } from '../../engine/Engine';
 import { isMatingMove, parseLegalMove } from '../../engine/legalMoves';
+import { inspectAfterMoves } from '../../engine/moveSequences';
 import type { Position } from '../../engine/Position';
 import { formatFen, parseFen } from '../../engine/positionFen';
 import { convertReplyScore } from '../../engine/scores';
@@ -8,7 +9,7 @@ import type { UciMove } from '../../types/chess';
 import type { Baseline } from '../searchBaseline';
 import type { MoveAnalysis } from './MoveAnalysis';
 import { REPLY_NODE_BUDGET, searchWithBudget } from './searchWithBudget';
-import { inspectAfterMoves, parseVariation } from './variations';
+import { parseVariation } from './variations';
 
 function isWinningMove(position: Position, move: EncodedMove): boolean {
   return position.board.isPawnRace()

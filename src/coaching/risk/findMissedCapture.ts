@@ -1,6 +1,6 @@
+import { listVictimSquares, listWinningCaptures } from '../../engine/captures';
 import { getCapturedSquare, getDestination } from '../../engine/encoding';
 import { evaluateExchange } from '../../engine/staticExchange';
-import { listVictimSquares, listWinningCaptures } from './captures';
 import type { MoveAnalysis, VisibleCause } from './MoveAnalysis';
 import { SIGNIFICANT_MATERIAL_CP } from './thresholds';
 import { evaluateVariation, measureAvoidableLoss } from './variations';

@@ -1,3 +1,4 @@
+import { getSquarePair, isCapture, listWinningCaptures } from '../../engine/captures';
 import {
   getCapturedSquare,
   getCapturedType,
@@ -6,14 +7,14 @@ import {
   NO_PIECE,
   PAWN,
 } from '../../engine/encoding';
+import { inspectAfterMoves } from '../../engine/moveSequences';
 import { getSquareName } from '../../engine/notation';
 import type { Position } from '../../engine/Position';
 import { getMaterialGain } from '../../engine/staticExchange';
 import type { Square, SquarePair } from '../../types/chess';
-import { getSquarePair, isCapture, listWinningCaptures } from './captures';
 import type { MoveAnalysis, VisibleCause } from './MoveAnalysis';
 import { SIGNIFICANT_MATERIAL_CP, VISIBLE_PLY_COUNT } from './thresholds';
-import { evaluateVariation, inspectAfterMoves, measureMaterialLoss } from './variations';
+import { evaluateVariation, measureMaterialLoss } from './variations';
 
 function listChecks(position: Position): SquarePair[] {
   const { kingSquare } = position.board.sides[position.sideToMove];

@@ -1,4 +1,10 @@
 import {
+  getSquarePair,
+  isCapture,
+  listVictimSquares,
+  listWinningCaptures,
+} from '../../engine/captures';
+import {
   getCapturedSquare,
   getCapturedType,
   getDestination,
@@ -6,7 +12,6 @@ import {
   type EncodedMove,
 } from '../../engine/encoding';
 import { evaluateExchange, getMaterialGain } from '../../engine/staticExchange';
-import { getSquarePair, isCapture, listVictimSquares, listWinningCaptures } from './captures';
 import type { MoveAnalysis, VisibleCause } from './MoveAnalysis';
 import { DECIDED_SCORE_CP, SIGNIFICANT_MATERIAL_CP } from './thresholds';
 import { measureMaterialLoss } from './variations';

@@ -2,16 +2,15 @@ import { getSideToMove } from '../../chess/fen';
 import { listSquaresBetween } from '../../chess/squares';
 import { parseUciMove } from '../../chess/uci';
 import { NO_MOVE } from '../../engine/encoding';
-import { generateLegalMoves, isMatingMove } from '../../engine/legalMoves';
+import { inspectAfterMoves } from '../../engine/moveSequences';
 import { parseFen } from '../../engine/positionFen';
+import { findMatingMove } from '../../engine/tactics';
 import type { UciMove } from '../../types/chess';
 import type { MoveRisk } from '../../types/game';
 import { findEndangeredSquares } from '../findEndangeredSquares';
 
 function isMateThreatened(fen: string): boolean {
-  const position = parseFen(fen);
-  position.makeMove(NO_MOVE);
-  return generateLegalMoves(position).some((move) => isMatingMove(position, move));
+  return inspectAfterMoves(parseFen(fen), [NO_MOVE], findMatingMove) !== null;
 }
 
 /** Tells whether `risk` was already threatened in `fen`, the position after `previousMove`. */

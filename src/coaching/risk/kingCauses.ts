@@ -1,10 +1,10 @@
+import { getSquarePair } from '../../engine/captures';
 import { NO_SQUARE } from '../../engine/encoding';
 import { isMatingMove } from '../../engine/legalMoves';
 import { getSquareName } from '../../engine/notation';
 import type { Position } from '../../engine/Position';
 import { countPliesToMate } from '../../engine/scores';
 import type { StopKind } from '../../types/game';
-import { getSquarePair } from './captures';
 import type { MoveAnalysis, VisibleCause } from './MoveAnalysis';
 import { VISIBLE_PLY_COUNT } from './thresholds';
 

@@ -1,22 +1,11 @@
 import { getDestination, getOrigin, type EncodedMove } from '../../engine/encoding';
 import { parseLegalMove } from '../../engine/legalMoves';
+import { inspectAfterMoves } from '../../engine/moveSequences';
 import type { Position } from '../../engine/Position';
 import { MIN_MATE_SCORE_CP } from '../../engine/scores';
 import { evaluateExchange, getMaterialGain } from '../../engine/staticExchange';
 import type { UciMove } from '../../types/chess';
 import type { MoveAnalysis } from './MoveAnalysis';
-
-/** Calls `inspect` on the position after `moves`, and then restores `position`. */
-export function inspectAfterMoves<Result>(
-  position: Position,
-  moves: EncodedMove[],
-  inspect: (position: Position) => Result,
-): Result {
-  moves.forEach((move) => position.makeMove(move));
-  const result = inspect(position);
-  moves.forEach(() => position.unmakeMove());
-  return result;
-}
 
 export function parseVariation(position: Position, uciMoves: UciMove[]): EncodedMove[] {
   if (uciMoves.length === 0) {

@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { createArrows } from '../../chess/boardMarks';
 import { getSideToMove } from '../../chess/fen';
 import { findCheckedKing } from '../../chess/rules';
-import type { BoardArrow } from '../../types/board';
+import type { BoardInputMode } from '../../types/board';
 import type { Square } from '../../types/chess';
 import { Chessboard, type BoardDisplayProps } from './Chessboard';
 import { PromotionChooser } from './PromotionChooser';
@@ -10,8 +11,7 @@ import { useMoveFeedback } from './useMoveFeedback';
 import { useMoveInput, type MoveInputProps } from './useMoveInput';
 
 interface PlayableBoardProps extends BoardDisplayProps, MoveInputProps {
-  /** `move` lets the side to move play, `tap` reports single squares, and `none` ignores touches. */
-  inputMode: 'move' | 'tap' | 'none';
+  inputMode: BoardInputMode;
   onSquareTap?: (square: Square) => void;
 }
 
@@ -51,7 +51,7 @@ export function PlayableBoard({
   }
 
   const attacks = state.phase === 'moveRejected' ? state.attacks : [];
-  const attackArrows = attacks.map(({ from, to }): BoardArrow => ({ from, to, kind: 'threat' }));
+  const attackArrows = createArrows(attacks, 'threat');
   return (
     <View>
       <Chessboard

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { getSideToMove, parsePlacement } from '../../chess/fen';
-import { getLegalDestinations } from '../../chess/rules';
+import { getLegalDestinations, isPromotionMove } from '../../chess/rules';
 import { formatUciMove } from '../../chess/uci';
 import { explainIllegalMove } from '../../coaching/explainIllegalMove';
 import type { SpeechLineId } from '../../curriculum/speechLines';
@@ -65,11 +65,11 @@ export function useMoveInput({
   onTargetTap,
   onSpeak,
 }: MoveInputOptions): MoveInput {
-  const [inputState, setState] = useState<MoveInputState>(IDLE_STATE);
+  const [inputState, setInputState] = useState<MoveInputState>(IDLE_STATE);
   const [previousFen, setPreviousFen] = useState(fen);
   if (fen !== previousFen || (!isEnabled && inputState.phase !== 'idle')) {
     setPreviousFen(fen);
-    setState(IDLE_STATE);
+    setInputState(IDLE_STATE);
   }
 
   const defaultSelection = useMemo(
@@ -81,12 +81,12 @@ export function useMoveInput({
   function pressSquare(square: Square): void {
     const selection = selectPiece(fen, square);
     if (selection) {
-      setState(selection);
+      setInputState(selection);
       onSelect?.(square);
     } else if (state.phase === 'pieceSelected') {
       const move = { from: state.from, to: square };
       if (state.destinations.includes(square)) {
-        acceptMove(state.piece, move);
+        acceptMove(move);
       } else {
         rejectMove(state.piece, move);
       }
@@ -95,19 +95,19 @@ export function useMoveInput({
     }
   }
 
-  function acceptMove(piece: Piece, move: SquarePair): void {
-    if (piece.type === 'p' && /[18]/.test(move.to)) {
-      setState({ phase: 'choosingPromotion', ...move });
+  function acceptMove(move: SquarePair): void {
+    if (isPromotionMove(fen, move)) {
+      setInputState({ phase: 'choosingPromotion', ...move });
       onSpeak(['board.choosePromotion']);
     } else {
-      setState(IDLE_STATE);
+      setInputState(IDLE_STATE);
       onMove?.(formatUciMove(move));
     }
   }
 
   function rejectMove(piece: Piece, move: SquarePair): void {
     const { lineId, attacks } = explainIllegalMove(fen, piece, move);
-    setState({ phase: 'moveRejected', attacks });
+    setInputState({ phase: 'moveRejected', attacks });
     if (onIllegalMove) {
       onIllegalMove(lineId);
     } else {
@@ -116,7 +116,7 @@ export function useMoveInput({
   }
 
   function choosePromotion(promotion: PieceSymbol | null): void {
-    setState(IDLE_STATE);
+    setInputState(IDLE_STATE);
     if (promotion && state.phase === 'choosingPromotion') {
       onMove?.(formatUciMove({ from: state.from, to: state.to, promotion }));
     }

@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Narration } from '../../hooks/useNarration';
 import type { CoachPose } from '../../types/coach';
-import { MeasuredView } from '../../ui/components/MeasuredView';
 import { SPACING } from '../../ui/tokens';
-import { SpeakingCoach } from '../coach/SpeakingCoach';
+import { AutoSizedCoach } from '../coach/AutoSizedCoach';
 import { SpeechBubble } from '../coach/SpeechBubble';
 import { ChildScreenLayout } from './ChildScreenLayout';
 import { MeadowScenery } from './MeadowScenery';
@@ -28,11 +27,7 @@ export function CoachMessageLayout({
     <ChildScreenLayout narration={narration} background={<MeadowScenery />} onBack={onBack}>
       <View style={styles.content}>
         <SpeechBubble text={narration.caption} tail='bottom' style={styles.bubble} />
-        <MeasuredView>
-          {({ width, height }) => (
-            <SpeakingCoach narration={narration} pose={pose} maxHeight={height} maxWidth={width} />
-          )}
-        </MeasuredView>
+        <AutoSizedCoach narration={narration} pose={pose} />
         {children}
       </View>
     </ChildScreenLayout>

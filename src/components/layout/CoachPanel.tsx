@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Narration } from '../../hooks/useNarration';
 import type { CoachPose } from '../../types/coach';
 import type { BigIdeaId } from '../../types/curriculum';
-import { MeasuredView } from '../../ui/components/MeasuredView';
 import type { Tone } from '../../ui/theme';
-import { SIZE, SPACING } from '../../ui/tokens';
+import { CENTERED_COLUMN, SPACING } from '../../ui/tokens';
+import { AutoSizedCoach } from '../coach/AutoSizedCoach';
 import { BigIdeaBadge } from '../coach/BigIdeaBadge';
 import { SpeakingCoach } from '../coach/SpeakingCoach';
 import { SpeechBubble } from '../coach/SpeechBubble';
@@ -96,11 +96,7 @@ export function CoachColumn(panelProps: CoachPanelProps): ReactElement {
         textVariant='heading'
         style={styles.columnBubble}
       />
-      <MeasuredView>
-        {({ width, height }) => (
-          <SpeakingCoach narration={narration} pose={pose} maxHeight={height} maxWidth={width} />
-        )}
-      </MeasuredView>
+      <AutoSizedCoach narration={narration} pose={pose} />
       <View style={styles.columnAccessory}>
         <PanelAccessory {...panelProps} isCompact={false} />
       </View>
@@ -110,9 +106,7 @@ export function CoachColumn(panelProps: CoachPanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
-    width: '100%',
-    maxWidth: SIZE.maxContentWidth,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: SPACING.md,

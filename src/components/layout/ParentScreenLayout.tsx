@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/components/IconButton';
 import { Text } from '../../ui/components/Text';
 import { useColors } from '../../ui/theme';
-import { SIZE, SPACING } from '../../ui/tokens';
+import { CENTERED_COLUMN, SIZE, SPACING } from '../../ui/tokens';
 
 interface ParentScreenLayoutProps {
   title: string;
@@ -80,9 +80,7 @@ const styles = StyleSheet.create({
   title: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
   headerSide: { width: SIZE.adultTarget },
   column: {
-    width: '100%',
-    maxWidth: SIZE.maxContentWidth,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     gap: SPACING.md,
     paddingHorizontal: SPACING.screenMargin,
   },

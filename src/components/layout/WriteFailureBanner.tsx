@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDiagnostics } from '../../hooks/useDiagnostics';
 import { Notice } from '../../ui/components/Notice';
-import { SIZE, SPACING } from '../../ui/tokens';
+import { CENTERED_COLUMN, SPACING } from '../../ui/tokens';
 
 export function WriteFailureBanner(): ReactElement {
   const { t } = useTranslation();
@@ -21,9 +21,7 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     bottom: 0,
-    width: '100%',
-    maxWidth: SIZE.maxContentWidth,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     padding: SPACING.sm,
     pointerEvents: 'none',
   },

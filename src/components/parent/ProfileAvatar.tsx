@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AvatarColor } from '../../types/profile';
-import { AVATAR_BACKDROP_TONES } from '../../ui/avatarPalettes';
-import { TONES, useColors } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
+import { useAvatarBackdropColor } from '../../ui/useAvatarBackdropColor';
 import { CoachCharacter } from '../coach/CoachCharacter';
 
 interface ProfileAvatarProps {
@@ -17,7 +16,7 @@ const COACH_TOP_RATIO = -0.15;
 
 /** The coach's head in a circle. */
 export function ProfileAvatar({ avatarColor, size = 56 }: ProfileAvatarProps): ReactElement {
-  const backgroundColor = useColors()[TONES[AVATAR_BACKDROP_TONES[avatarColor]].face];
+  const backgroundColor = useAvatarBackdropColor(avatarColor);
   return (
     <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       <View style={{ top: size * COACH_TOP_RATIO }}>

@@ -5,7 +5,7 @@ import type { Narration } from '../../hooks/useNarration';
 import { useSafeAreaSize } from '../../hooks/useSafeAreaSize';
 import type { StarCount } from '../../types/adventure';
 import { MeasuredView } from '../../ui/components/MeasuredView';
-import { SPACING } from '../../ui/tokens';
+import { CENTERED_COLUMN, SPACING } from '../../ui/tokens';
 import { SpeakingCoach } from '../coach/SpeakingCoach';
 import { ChildScreenLayout } from '../layout/ChildScreenLayout';
 import { Scenery } from '../layout/Scenery';
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   // The middle star rises between the header's buttons.
   coachArea: { marginTop: -48 },
   stars: { flex: 1, justifyContent: 'center' },
-  panel: { width: '100%', maxWidth: MAX_PANEL_WIDTH, alignSelf: 'center', gap: SPACING.lg },
+  panel: { ...CENTERED_COLUMN, maxWidth: MAX_PANEL_WIDTH, gap: SPACING.lg },
 });

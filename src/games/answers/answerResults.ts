@@ -1,20 +1,11 @@
 import type { EncodedMove } from '../../engine/encoding';
 import { generateLegalMoves, parseLegalMove } from '../../engine/legalMoves';
+import { createPositionAfterMoves } from '../../engine/moveSequences';
 import { convertToUci } from '../../engine/notation';
-import type { Position } from '../../engine/Position';
 import { formatFen, parseFen } from '../../engine/positionFen';
+import { findMatingMove, findWinningReply } from '../../engine/tactics';
 import type { UciMove } from '../../types/chess';
 import type { AcceptedAnswer, MissedAnswer, MissReason, PuzzlePosition } from '../../types/puzzle';
-import { findMatingMove, findWinningReply } from './tactics';
-
-/** Throws a RangeError when one of `moves` is illegal. */
-export function playMoves(fen: string, moves: readonly UciMove[]): Position {
-  const enginePosition = parseFen(fen);
-  for (const move of moves) {
-    enginePosition.makeMove(parseLegalMove(enginePosition, move));
-  }
-  return enginePosition;
-}
 
 /** A move without a `reply` solves the puzzle. */
 export function acceptMove(
@@ -27,7 +18,7 @@ export function acceptMove(
     reply,
     position: {
       ...position,
-      fen: formatFen(playMoves(position.fen, reply ? [move, reply] : [move])),
+      fen: formatFen(createPositionAfterMoves(position.fen, reply ? [move, reply] : [move])),
       turns: [...position.turns, { fenBefore: position.fen, move, reply }],
     },
   };

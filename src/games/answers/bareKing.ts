@@ -1,15 +1,10 @@
-import { inspectAfterMoves } from '../../coaching/risk/variations';
-import {
-  getCapturedType,
-  getDestination,
-  NO_PIECE,
-  WHITE,
-  type EncodedMove,
-} from '../../engine/encoding';
+import { isCapture } from '../../engine/captures';
+import { getDestination, WHITE, type EncodedMove } from '../../engine/encoding';
 import { getCenterDistance, getKingDistance } from '../../engine/geometry';
 import { generateLegalMoves } from '../../engine/legalMoves';
+import { inspectAfterMoves } from '../../engine/moveSequences';
 import type { Position } from '../../engine/Position';
-import { findCheapestMove } from './tactics';
+import { findCheapestMove } from '../../engine/tactics';
 
 /** Exceeds every king distance, so that centralization decides first. */
 const CENTER_DISTANCE_WEIGHT = 10;
@@ -26,9 +21,7 @@ export function listMajorPieceSquares({ board }: Position): number[] {
 export function keepsForcedWin(position: Position, move: EncodedMove): boolean {
   return inspectAfterMoves(position, [move], () => {
     const replies = generateLegalMoves(position);
-    return replies.length === 0
-      ? position.isInCheck()
-      : replies.every((reply) => getCapturedType(reply) === NO_PIECE);
+    return replies.length === 0 ? position.isInCheck() : !replies.some(isCapture);
   });
 }
 

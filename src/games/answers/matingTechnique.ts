@@ -1,4 +1,3 @@
-import { inspectAfterMoves } from '../../coaching/risk/variations';
 import {
   BLACK,
   BOARD_WIDTH,
@@ -9,10 +8,16 @@ import {
 } from '../../engine/encoding';
 import { getCenterDistance } from '../../engine/geometry';
 import { generateLegalMoves } from '../../engine/legalMoves';
+import { inspectAfterMoves } from '../../engine/moveSequences';
 import type { Position } from '../../engine/Position';
 import { formatFen } from '../../engine/positionFen';
+import {
+  findCheapestMove,
+  findMatingMove,
+  forcesMateInTwo,
+  isCheckingMove,
+} from '../../engine/tactics';
 import { chooseKingReply, keepsForcedWin, listMajorPieceSquares } from './bareKing';
-import { findCheapestMove, findMatingMove, forcesMateInTwo, isCheckingMove } from './tactics';
 
 const CENTER_DISTANCE_WEIGHT = 0.5;
 

@@ -1,35 +1,31 @@
+import { getMateMarks } from '../../chess/boardMarks';
 import { findKingSquare, parsePlacement } from '../../chess/fen';
-import { getKingRegion } from '../../chess/kingRegion';
+import { getKingRegion, getKingRegionSize } from '../../chess/kingRegion';
 import { parseUciMove } from '../../chess/uci';
 import { pickLineVariant, type SpeechLineId } from '../../curriculum/speechLines';
 import { parseFen } from '../../engine/positionFen';
+import { findMatingMove } from '../../engine/tactics';
 import type { Square } from '../../types/chess';
 import type { MiniGame } from '../../types/miniGame';
 import type { CatchKingPuzzle, PuzzlePosition } from '../../types/puzzle';
-import { findMatingMove } from '../answers/tactics';
 import { checkPuzzleMove, findCorrectMove } from '../puzzleRules';
 import { listFences } from './listFences';
 import { getMateHint } from './mateHuntGame';
-import { getMateMarks } from './sharedMarks';
 
 /** A lone queen stalemates the king if she shrinks his region below this size. */
 const MIN_QUEEN_REGION_SIZE = 2;
-
-function countRegionSquares(fen: string): number {
-  return getKingRegion(fen, 'b').length;
-}
 
 function getQuestionLineId({ fen, turns }: PuzzlePosition): SpeechLineId {
   if (findMatingMove(parseFen(fen)) !== null) {
     return 'catchKing.question.mate';
   }
-  const regionSize = countRegionSquares(fen);
+  const regionSize = getKingRegionSize(fen, 'b');
   const hasQueen = [...parsePlacement(fen).values()].some(({ type }) => type === 'q');
   if (hasQueen && regionSize <= MIN_QUEEN_REGION_SIZE) {
     return 'catchKing.question.bringKing';
   }
   const lastTurn = turns.at(-1);
-  return lastTurn && regionSize < countRegionSquares(lastTurn.fenBefore)
+  return lastTurn && regionSize < getKingRegionSize(lastTurn.fenBefore, 'b')
     ? pickLineVariant('catchKing.question.shrunk', turns.length - 1)
     : 'catchKing.question.start';
 }

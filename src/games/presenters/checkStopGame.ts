@@ -1,4 +1,5 @@
 import { SQUARES } from 'chess.js';
+import { getAttackMarks } from '../../chess/boardMarks';
 import { loadPosition } from '../../chess/rules';
 import { listSquaresBetween } from '../../chess/squares';
 import { parseUciMove } from '../../chess/uci';
@@ -6,7 +7,6 @@ import { pickLineVariant, type SpeechLineId } from '../../curriculum/speechLines
 import type { Square, SquarePair } from '../../types/chess';
 import type { MiniGame } from '../../types/miniGame';
 import type { CheckStopPuzzle } from '../../types/puzzle';
-import { getAttackMarks } from './sharedMarks';
 
 /** Returns the first step in each direction in which the black piece on `from` attacks. */
 function listRays(fen: string, from: Square): SquarePair[] {

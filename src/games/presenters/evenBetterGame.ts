@@ -1,13 +1,13 @@
 import { applyMove } from '../../chess/rules';
 import { parseUciMove } from '../../chess/uci';
-import { getSquarePair, listWinningCaptures } from '../../coaching/risk/captures';
 import { pickLineVariant } from '../../curriculum/speechLines';
+import { getSquarePair, listWinningCaptures } from '../../engine/captures';
 import { EXCHANGE_VALUES_CP, PAWN } from '../../engine/encoding';
 import { parseFen } from '../../engine/positionFen';
 import type { MiniGame, PuzzleMarks } from '../../types/miniGame';
 import type { EvenBetterPuzzle } from '../../types/puzzle';
+import { findRecapture } from '../answers/findRecapture';
 import { calculatePrize } from '../evenBetter';
-import { findRecapture } from './findRecapture';
 import { calculateWonPrize, getPrizeCue } from './prizes';
 
 type BerryPiles = NonNullable<PuzzleMarks['berryPiles']>;

@@ -1,8 +1,9 @@
+import { getMateMarks } from '../../chess/boardMarks';
 import { setSideToMove } from '../../chess/fen';
+import { getKingMobility } from '../../chess/getKingMobility';
 import { pickLineVariant, type SpeechLineId } from '../../curriculum/speechLines';
 import type { MiniGame, PuzzleCue } from '../../types/miniGame';
 import type { MateHuntPuzzle } from '../../types/puzzle';
-import { getKingMobility, getMateMarks } from './sharedMarks';
 
 function getHintLineId(freeSquareCount: number): SpeechLineId {
   if (freeSquareCount === 0) {

@@ -6,12 +6,8 @@ import type { Square, UciMove } from '../../types/chess';
 import type { MiniGame, TaskBadge } from '../../types/miniGame';
 import type { OpeningPuzzle, OpeningTask, PuzzlePosition } from '../../types/puzzle';
 import { listContinuations } from '../answers/variations';
-import { listOpenTasks, listUndevelopedPieces, removeCompletedTask } from '../opening';
+import { countTask, listOpenTasks, listUndevelopedPieces, removeCompletedTask } from '../opening';
 import { findCorrectMove, getChildColor } from '../puzzleRules';
-
-function countTask(tasks: readonly OpeningTask[], task: OpeningTask): number {
-  return tasks.filter((candidate) => candidate === task).length;
-}
 
 /** Returns the open task that `move` performs, or undefined when it performs none. */
 function findTask(

@@ -1,3 +1,4 @@
+import { getMateMarks } from '../../chess/boardMarks';
 import { parsePlacement } from '../../chess/fen';
 import { MATERIAL_VALUES } from '../../chess/pieces';
 import { parseUciMove } from '../../chess/uci';
@@ -5,7 +6,6 @@ import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { PuzzleCue } from '../../types/miniGame';
 import type { Prize, PuzzlePosition } from '../../types/puzzle';
 import { calculatePrize } from '../evenBetter';
-import { getMateMarks } from './sharedMarks';
 
 const SPOKEN_VALUES = [1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
 

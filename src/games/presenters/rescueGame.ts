@@ -1,3 +1,4 @@
+import { createArrows, getAttackMarks } from '../../chess/boardMarks';
 import { findCheckedKing, getLegalDestinations } from '../../chess/rules';
 import { listSquaresBetween } from '../../chess/squares';
 import { parseUciMove } from '../../chess/uci';
@@ -5,7 +6,6 @@ import { pickLineVariant, type SpeechLineId } from '../../curriculum/speechLines
 import type { Square } from '../../types/chess';
 import type { MiniGame } from '../../types/miniGame';
 import type { RescuePuzzle } from '../../types/puzzle';
-import { getAttackMarks } from './sharedMarks';
 
 function getMoveQuestionLineId({ fen, motif }: RescuePuzzle): SpeechLineId {
   if (findCheckedKing(fen)) {
@@ -44,7 +44,7 @@ export const RESCUE_GAME: MiniGame<RescuePuzzle> = {
       ...listSquaresBetween(from, to),
     ]);
     if (foundSquares.length === 0) {
-      const arrows = puzzle.attacks.map(({ from, to }) => ({ from, to, kind: 'path' as const }));
+      const arrows = createArrows(puzzle.attacks, 'path');
       return { lineIds: ['rescue.hint.tap'], marks: { highlightedSquares, arrows } };
     }
     return {

@@ -1,10 +1,10 @@
+import { getAttackMarks } from '../../chess/boardMarks';
 import { getSideToMove } from '../../chess/fen';
 import { applyMove, listAttackers } from '../../chess/rules';
 import { parseUciMove } from '../../chess/uci';
-import { pickLineVariant } from '../../curriculum/speechLines';
 import { isMissedOpportunity } from '../../coaching/isMissedOpportunity';
+import { pickLineVariant } from '../../curriculum/speechLines';
 import type { MiniGame, PuzzleMarks, ReviewPuzzle } from '../../types/miniGame';
-import { getAttackMarks } from './sharedMarks';
 
 /** A missed opportunity gets no marks, because they would give the answer away. */
 function getMistakeMarks({ kind, fen, attemptedMove, answerSquares }: ReviewPuzzle): PuzzleMarks {

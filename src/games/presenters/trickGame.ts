@@ -1,3 +1,4 @@
+import { getAttackMarks } from '../../chess/boardMarks';
 import { parsePlacement } from '../../chess/fen';
 import { loadPosition } from '../../chess/rules';
 import { parseUciMove } from '../../chess/uci';
@@ -7,7 +8,6 @@ import type { MiniGame } from '../../types/miniGame';
 import type { TrickPuzzle } from '../../types/puzzle';
 import { findCorrectMove } from '../puzzleRules';
 import { calculateWonPrize, getPrizeCue } from './prizes';
-import { getAttackMarks } from './sharedMarks';
 
 /** Returns White's attacks on pieces other than pawns that exist in `fenAfter` but not in `fenBefore`. */
 function listNewAttacks(fenBefore: string, fenAfter: string): SquarePair[] {

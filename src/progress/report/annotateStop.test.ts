@@ -1,12 +1,12 @@
 import { createStop } from '../../../dev/seed/builders';
 import { buildLiveGame, STOP_EXAMPLES } from '../../../dev/seed/liveGames';
+import { createBlockingEngine } from '../../../dev/testing/createBlockingEngine';
 import { parsePlacement } from '../../chess/fen';
 import { assessMoveRisk } from '../../coaching/assessMoveRisk';
-import { createEngine } from '../../engine/createEngine';
 import type { Square } from '../../types/chess';
 import { annotateStop } from './annotateStop';
 
-const engine = createEngine({ yieldToHost: () => Promise.resolve() });
+const engine = createBlockingEngine();
 
 async function createAssessedStop(example: {
   startFen?: string;

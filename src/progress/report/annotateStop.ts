@@ -1,10 +1,11 @@
+import { createArrows } from '../../chess/boardMarks';
 import { findKingSquare } from '../../chess/fen';
 import { applyMove, type AppliedMove } from '../../chess/rules';
 import { parseUciMove } from '../../chess/uci';
+import { isMissedOpportunity } from '../../coaching/isMissedOpportunity';
 import type { Square, SquarePair } from '../../types/chess';
 import type { Stop } from '../../types/game';
 import type { AnnotatedPosition, ExampleKind } from '../../types/report';
-import { isMissedOpportunity } from '../../coaching/isMissedOpportunity';
 
 function classifyStop({ kind, answerSquares }: Stop, attempt: AppliedMove): ExampleKind {
   if (kind !== 'hangingPiece') {
@@ -55,7 +56,7 @@ export function annotateStop(stop: Stop): AnnotatedPosition {
   return {
     exampleKind,
     positionFen: attempt.fenAfter,
-    arrows: threats.map(({ from, to }) => ({ from, to, kind: 'threat' })),
+    arrows: createArrows(threats, 'threat'),
     childSquare: stop.kind === 'promotionThreat' ? null : findVictimSquare(stop, attempt),
     opponentSquare: threats[0].from,
   };

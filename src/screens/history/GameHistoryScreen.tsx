@@ -5,7 +5,7 @@ import { ParentScreenLayout } from '../../components/layout/ParentScreenLayout';
 import { ActiveProfileCard } from '../../components/parent/ActiveProfileCard';
 import { PlayGameButton } from '../../components/parent/PlayGameButton';
 import { StatusCard } from '../../components/parent/StatusCard';
-import { selectGameEntries } from '../../store/historySlice';
+import { selectActiveGameEntries } from '../../store/activeProfileSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveProfile } from '../../store/profilesSlice';
 import type { ScreenProps } from '../../types/navigation';
@@ -18,8 +18,8 @@ const RENDERED_SCREEN_COUNT = 5;
 
 export function GameHistoryScreen({ navigation }: ScreenProps<'GameHistory'>): ReactElement {
   const { t } = useTranslation();
-  const { id: profileId, nickname } = useAppSelector(selectActiveProfile);
-  const entries = useAppSelector((state) => selectGameEntries(state, profileId));
+  const { nickname } = useAppSelector(selectActiveProfile);
+  const entries = useAppSelector(selectActiveGameEntries);
   return (
     <ParentScreenLayout
       title={t('parent.games.title')}

@@ -5,7 +5,7 @@ import ClosetArt from '../../assets/art/icons/home-closet.svg';
 import MiniGamesArt from '../../assets/art/icons/home-mini-games.svg';
 import PathArt from '../../assets/art/icons/home-path.svg';
 import PlayArt from '../../assets/art/icons/home-play.svg';
-import { SpeakingCoach } from '../../components/coach/SpeakingCoach';
+import { AutoSizedCoach } from '../../components/coach/AutoSizedCoach';
 import { ParentAreaButton } from '../../components/gate/ParentAreaButton';
 import { ChildScreenLayout } from '../../components/layout/ChildScreenLayout';
 import { MeadowScenery } from '../../components/layout/MeadowScenery';
@@ -13,10 +13,9 @@ import { useSafeAreaSize } from '../../hooks/useSafeAreaSize';
 import type { ScreenProps } from '../../types/navigation';
 import type { SvgAsset } from '../../types/svgAsset';
 import { IconButton } from '../../ui/components/IconButton';
-import { MeasuredView } from '../../ui/components/MeasuredView';
 import { Tile } from '../../ui/components/Tile';
 import type { Tone } from '../../ui/theme';
-import { SIZE, SPACING } from '../../ui/tokens';
+import { CENTERED_COLUMN, SPACING } from '../../ui/tokens';
 import { useHome } from './useHome';
 
 function renderTile(label: string, tone: Tone, Art: SvgAsset, onPress: () => void): ReactElement {
@@ -51,11 +50,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       }
     >
       <View style={[styles.content, isLandscape && styles.landscapeContent]}>
-        <MeasuredView style={isLandscape ? styles.landscapeCoach : styles.coach}>
-          {({ width, height }) => (
-            <SpeakingCoach narration={narration} maxHeight={height} maxWidth={width} />
-          )}
-        </MeasuredView>
+        <AutoSizedCoach
+          narration={narration}
+          style={isLandscape ? styles.landscapeCoach : styles.coach}
+        />
         <View style={[styles.menu, isLandscape && styles.landscapeMenu]}>
           <View style={styles.row}>
             {renderTile(t('home.path'), 'blue', PathArt, () =>
@@ -95,9 +93,7 @@ const styles = StyleSheet.create({
   landscapeCoach: { marginBottom: SPACING.xl },
   menu: {
     flex: 1,
-    width: '100%',
-    maxWidth: SIZE.maxContentWidth,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     gap: SPACING.tileGap,
   },
   landscapeMenu: { flex: 1.4, alignSelf: 'stretch' },

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { pickLineVariant } from '../../curriculum/speechLines';
+import { useAdventureProgress } from '../../hooks/useAdventureProgress';
 import { useNarration, type Narration } from '../../hooks/useNarration';
-import { selectAdventureProgress } from '../../store/adventureSlice';
-import { selectGameEntries } from '../../store/historySlice';
+import { selectActiveGameEntries, selectActiveLiveGame } from '../../store/activeProfileSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectLiveGame } from '../../store/liveGamesSlice';
-import { selectActiveProfile, selectProfiles } from '../../store/profilesSlice';
+import { selectProfiles } from '../../store/profilesSlice';
 
 interface Home {
   narration: Narration;
@@ -17,13 +16,10 @@ interface Home {
 
 export function useHome(): Home {
   const navigation = useNavigation();
-  const { id: profileId } = useAppSelector(selectActiveProfile);
   const hasSiblings = useAppSelector((state) => selectProfiles(state).length > 1);
-  const gameCount = useAppSelector((state) => selectGameEntries(state, profileId).length);
-  const hasLiveGame = useAppSelector((state) => selectLiveGame(state, profileId) !== undefined);
-  const completedNodeCount = useAppSelector(
-    (state) => selectAdventureProgress(state, profileId).completedNodes.length,
-  );
+  const gameCount = useAppSelector(selectActiveGameEntries).length;
+  const hasLiveGame = useAppSelector((state) => selectActiveLiveGame(state) !== undefined);
+  const completedNodeCount = useAdventureProgress().completedNodes.length;
 
   const [visitCount, setVisitCount] = useState(0);
   useEffect(

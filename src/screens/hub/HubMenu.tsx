@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectGameEntries } from '../../store/historySlice';
+import { selectActiveGameEntries } from '../../store/activeProfileSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveProfile, selectProfiles } from '../../store/profilesSlice';
 import { selectSettings } from '../../store/settingsSlice';
@@ -12,8 +12,8 @@ import { ListRow } from '../../ui/components/ListRow';
 export function HubMenu(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: profileId, levelMode, level } = useAppSelector(selectActiveProfile);
-  const gameCount = useAppSelector((state) => selectGameEntries(state, profileId).length);
+  const { levelMode, level } = useAppSelector(selectActiveProfile);
+  const gameCount = useAppSelector(selectActiveGameEntries).length;
   const nicknames = useAppSelector(selectProfiles).map(({ nickname }) => nickname);
   const { voiceEnabled, captionsEnabled } = useAppSelector(selectSettings);
   return (

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ParentScreenLayout } from '../../components/layout/ParentScreenLayout';
 import { ActiveProfileCard } from '../../components/parent/ActiveProfileCard';
 import { LANDS } from '../../curriculum/lands';
+import { useAdventureProgress } from '../../hooks/useAdventureProgress';
 import { getCurrentNode } from '../../progress/path';
-import { selectAdventureProgress } from '../../store/adventureSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { profileActivated, selectActiveProfile, selectProfiles } from '../../store/profilesSlice';
 import { selectUnreadProfileIds } from '../../store/reportsSlice';
@@ -18,7 +18,7 @@ export function ParentHubScreen({ navigation }: ScreenProps<'ParentHub'>): React
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectActiveProfile);
-  const { completedNodes } = useAppSelector((state) => selectAdventureProgress(state, profile.id));
+  const { completedNodes } = useAdventureProgress();
   const unreadProfileIds = useAppSelector(selectUnreadProfileIds);
   const unreadSiblings = useAppSelector(selectProfiles).filter(
     ({ id }) => id !== profile.id && unreadProfileIds.includes(id),

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/createFakeServices';
 import { listSavedGames } from '../../../dev/testing/listSavedGames';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { renderParentHub } from '../../../dev/testing/renderParentHub';
 import {
   advanceTime,
   openParentHub,
@@ -18,8 +19,7 @@ const SIDE_QUESTION = 'Which side did Mo play?';
 const GATE_BUTTON = { name: 'Press and hold for 3 seconds' };
 
 async function openImportScreen() {
-  const services = await renderApp();
-  await openParentHub();
+  const services = await renderParentHub();
   await pressButton('Import game');
   return services;
 }

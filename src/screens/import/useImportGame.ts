@@ -9,7 +9,8 @@ import type { GameInput } from '../../services/GameInputServices';
 import { selectPendingShare, shareConsumed } from '../../store/gameInputSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { SaveOutcome } from '../../store/saveExternalGame';
-import { createFailure, importGameInput, type ImportStep, validateGameText } from './importSteps';
+import { waitForDelay } from '../../timing/waitForDelay';
+import { createFailure, importGameInput, validateGameText, type ImportStep } from './importSteps';
 
 type ImportState =
   | ImportStep
@@ -58,7 +59,7 @@ export function useImportGame(): GameImport {
     }
     showState({ phase: 'loading' }, signal);
     // Parsing blocks the JavaScript thread, so the loading state renders first.
-    await new Promise((resolve) => setTimeout(resolve));
+    await waitForDelay(0);
     showState(await importGameInput(services, input), signal);
   }
 

@@ -17,7 +17,7 @@ import { Card } from '../../ui/components/Card';
 import { IconButton } from '../../ui/components/IconButton';
 import { MeasuredView } from '../../ui/components/MeasuredView';
 import { Text } from '../../ui/components/Text';
-import { DURATION_MS, SIZE, SPACING } from '../../ui/tokens';
+import { CENTERED_COLUMN, DURATION_MS, SPACING } from '../../ui/tokens';
 
 const MAX_BADGE_COUNT = 4;
 const BADGE_SIZE = 68;
@@ -99,9 +99,7 @@ export function GameOverScreen({ navigation, route }: ScreenProps<'GameOver'>): 
 const styles = StyleSheet.create({
   content: {
     flex: 1,
-    width: '100%',
-    maxWidth: SIZE.maxContentWidth,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     paddingHorizontal: SPACING.screenMargin,
     paddingBottom: SPACING.xl,
   },

@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { convertToGameRecord, findGameHighlight } from '../../coaching/liveGame/gameSummary';
 import { calculateGameStars } from '../../progress/stars';
+import { selectActiveLiveGame } from '../../store/activeProfileSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectActiveLiveGame, startLiveGame } from '../../store/liveGameThunks';
+import { startLiveGame } from '../../store/liveGameThunks';
 import type { GameResult } from '../../types/game';
 import type { LiveGame } from '../../types/liveGame';
 import type { ScreenProps } from '../../types/navigation';

@@ -5,6 +5,7 @@ import { searchBaseline, type Baseline } from '../../coaching/searchBaseline';
 import { useServices } from '../../context/ServicesContext';
 import { chooseOpponentMove } from '../../engine/chooseOpponentMove';
 import { useScreenTask } from '../../hooks/useScreenTask';
+import { waitForDelay } from '../../timing/waitForDelay';
 import type { LiveGame } from '../../types/liveGame';
 import { DURATION_MS } from '../../ui/tokens';
 
@@ -12,10 +13,7 @@ const OPPONENT_PAUSE_MS = 700;
 
 /** Resolves with the result of `task`, but not before `durationMs`. */
 async function awaitAtLeast<Result>(durationMs: number, task: Promise<Result>): Promise<Result> {
-  const [result] = await Promise.all([
-    task,
-    new Promise((resolve) => setTimeout(resolve, durationMs)),
-  ]);
+  const [result] = await Promise.all([task, waitForDelay(durationMs)]);
   return result;
 }
 

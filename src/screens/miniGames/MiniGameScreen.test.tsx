@@ -4,8 +4,9 @@ import { createStop } from '../../../dev/seed/builders';
 import { seedFailedStops } from '../../../dev/seed/miniGames';
 import { seedProfile, type Seed } from '../../../dev/seed/seedStorage';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { getIncorrectAnswer, listTierPuzzles } from '../../../dev/testing/solvePuzzle';
+import { getIncorrectAnswer } from '../../../dev/testing/solvePuzzle';
 import { advanceTime, playMove, pressButton, setAppActive } from '../../../dev/testing/userActions';
+import { listTierPuzzles } from '../../curriculum/puzzles';
 import { SPEECH_LINE_TEXTS } from '../../curriculum/speechLines';
 
 /** Covers one spoken line and the delays around it. */

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { getSideToMove } from '../../chess/fen';
 import { getPuzzleMarks } from '../../coaching/puzzle/puzzleCues';
 import { PlayableBoard } from '../../components/board/PlayableBoard';
 import { getChildColor } from '../../games/puzzleRules';
@@ -24,7 +23,7 @@ export function PuzzleBoard({ size, state, narration, sendEvent }: PuzzleBoardPr
     <PlayableBoard
       fen={state.board.fen}
       size={size}
-      orientation={puzzle.type === 'review' ? getSideToMove(puzzle.fen) : getChildColor(puzzle)}
+      orientation={getChildColor(puzzle)}
       marks={marks}
       defaultSquare={marks.defaultSquare}
       slideDurationMs={phase === 'playingIntro' ? INTRO_SLIDE_DURATION_MS : DURATION_MS.slowSlide}

@@ -7,9 +7,9 @@ import { useNarration, type Narration } from '../../hooks/useNarration';
 import { useScreenTimeout } from '../../hooks/useScreenTimeout';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { getCurrentNode, listNodeProgress } from '../../progress/path';
+import { selectActiveLiveGame } from '../../store/activeProfileSelectors';
 import { coachMoved, landWelcomed } from '../../store/adventureSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectLiveGame } from '../../store/liveGamesSlice';
 import { selectActiveProfile } from '../../store/profilesSlice';
 import type { NodeProgress, PathNode } from '../../types/adventure';
 
@@ -32,7 +32,7 @@ export function useAdventurePath(): AdventurePath {
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectActiveProfile);
   const profileId = profile.id;
-  const hasLiveGame = useAppSelector((state) => selectLiveGame(state, profileId) !== undefined);
+  const hasLiveGame = useAppSelector((state) => selectActiveLiveGame(state) !== undefined);
   const { completedNodes, coachNodeId, welcomedLands } = useAdventureProgress();
   const currentNode = getCurrentNode(profile, completedNodes);
   const coachNode = coachNodeId ? getPathNode(coachNodeId) : getCurrentNode(profile, []);

@@ -3,23 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getGameRules } from '../../coaching/liveGame/createLiveGame';
 import { BoardThumbnail } from '../../components/board/BoardThumbnail';
+import { AutoSizedCoach } from '../../components/coach/AutoSizedCoach';
 import { SpeakingCoach } from '../../components/coach/SpeakingCoach';
 import { CHILD_HEADER_HEIGHT, ChildScreenLayout } from '../../components/layout/ChildScreenLayout';
 import { MeadowScenery } from '../../components/layout/MeadowScenery';
 import { OpponentPortrait } from '../../components/OpponentPortrait';
 import { useNarration } from '../../hooks/useNarration';
 import { useSafeAreaSize } from '../../hooks/useSafeAreaSize';
+import { selectActiveLiveGame } from '../../store/activeProfileSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  applyLiveGameEvent,
-  recordFinishedGames,
-  selectActiveLiveGame,
-} from '../../store/liveGameThunks';
+import { applyLiveGameEvent, recordFinishedGames } from '../../store/liveGameThunks';
 import { selectActiveProfile } from '../../store/profilesSlice';
 import type { ScreenProps } from '../../types/navigation';
-import { MeasuredView } from '../../ui/components/MeasuredView';
 import { Tile } from '../../ui/components/Tile';
-import { SIZE, SPACING } from '../../ui/tokens';
+import { CENTERED_COLUMN, SPACING } from '../../ui/tokens';
 import { RecentGames } from '../replay/RecentGames';
 
 export function PlayScreen({ navigation, route }: ScreenProps<'Play'>): ReactElement {
@@ -58,11 +55,7 @@ export function PlayScreen({ navigation, route }: ScreenProps<'Play'>): ReactEle
               renderArt={(size) => <BoardThumbnail fen={liveGame.fen} size={size - SPACING.md} />}
             />
           ) : (
-            <MeasuredView>
-              {({ width, height }) => (
-                <SpeakingCoach narration={narration} maxHeight={height} maxWidth={width} />
-              )}
-            </MeasuredView>
+            <AutoSizedCoach narration={narration} />
           )}
           <Tile
             label={t('game.newGame')}
@@ -80,9 +73,7 @@ export function PlayScreen({ navigation, route }: ScreenProps<'Play'>): ReactEle
 const styles = StyleSheet.create({
   content: {
     flex: 1,
-    width: '100%',
-    maxWidth: SIZE.maxContentWidth,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     gap: SPACING.tileGap,
     paddingHorizontal: SPACING.screenMargin,
     paddingBottom: SPACING.lg,

@@ -15,11 +15,10 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { profileActivated } from '../../store/profilesSlice';
 import { deleteProfile } from '../../store/profileThunks';
 import type { ChildProfile } from '../../types/profile';
-import { AVATAR_BACKDROP_TONES } from '../../ui/avatarPalettes';
 import { Card } from '../../ui/components/Card';
 import { Text } from '../../ui/components/Text';
-import { TONES, useColors } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
+import { useAvatarBackdropColor } from '../../ui/useAvatarBackdropColor';
 
 interface ProfileCardProps {
   profile: ChildProfile;
@@ -35,7 +34,7 @@ export function ProfileCard({ profile, isActive, onEdit }: ProfileCardProps): Re
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { id, nickname, avatarColor, levelMode, level } = profile;
-  const backgroundColor = useColors()[TONES[AVATAR_BACKDROP_TONES[avatarColor]].face];
+  const backgroundColor = useAvatarBackdropColor(avatarColor);
   const { hat, cape } = useAppSelector((state) => selectOutfit(state, id));
   const { ownedRewards } = useAppSelector((state) => selectAdventureProgress(state, id));
   const gameCount = useAppSelector((state) => selectGameEntries(state, id).length);

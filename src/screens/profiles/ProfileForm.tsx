@@ -12,14 +12,13 @@ import {
 import type { ProfileDraft } from '../../progress/profileDraft';
 import { selectOutfit } from '../../store/adventureSlice';
 import { useAppSelector } from '../../store/hooks';
-import { AVATAR_BACKDROP_TONES } from '../../ui/avatarPalettes';
 import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
 import { MeasuredView } from '../../ui/components/MeasuredView';
 import { Text } from '../../ui/components/Text';
 import { TextField } from '../../ui/components/TextField';
-import { TONES, useColors } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
+import { useAvatarBackdropColor } from '../../ui/useAvatarBackdropColor';
 import { AvatarColorPicker } from './AvatarColorPicker';
 import { ExperiencePicker } from './ExperiencePicker';
 import { LevelModeControl } from './LevelModeControl';
@@ -45,7 +44,7 @@ export function ProfileForm({
   onBack,
 }: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const backgroundColor = useAvatarBackdropColor(draft.avatarColor);
   const nicknameInput = useRef<TextInput>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const outfit = useAppSelector((state) =>
@@ -76,12 +75,7 @@ export function ProfileForm({
       <MeasuredView style={styles.preview}>
         {({ height }) => (
           <>
-            <View
-              style={[
-                styles.backdrop,
-                { backgroundColor: colors[TONES[AVATAR_BACKDROP_TONES[draft.avatarColor]].face] },
-              ]}
-            />
+            <View style={[styles.backdrop, { backgroundColor }]} />
             <CoachCharacter
               avatarColor={draft.avatarColor}
               outfit={{ hat: outfit?.hat, cape: outfit?.cape }}

@@ -6,10 +6,9 @@ import { parseStoredPgn } from '../../chess/storedPgn';
 import { BoardThumbnail } from '../../components/board/BoardThumbnail';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useSafeAreaSize } from '../../hooks/useSafeAreaSize';
-import { selectGameEntries } from '../../store/historySlice';
+import { selectActiveGameEntries } from '../../store/activeProfileSelectors';
 import { loadGameRecords } from '../../store/historyThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectActiveProfile } from '../../store/profilesSlice';
 import type { Game } from '../../types/game';
 import { Glyph } from '../../ui/components/Glyph';
 import { IconButton } from '../../ui/components/IconButton';
@@ -59,9 +58,7 @@ function GameTile({ game, size, onPress }: GameTileProps): ReactElement {
 export function RecentGames({ onReplay }: RecentGamesProps): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const entries = useAppSelector((state) =>
-    selectGameEntries(state, selectActiveProfile(state).id),
-  );
+  const entries = useAppSelector(selectActiveGameEntries);
   const records = useAsyncValue(
     useCallback(
       () => dispatch(loadGameRecords(entries.slice(0, RECENT_GAME_COUNT))),

@@ -1,3 +1,4 @@
+import type { Square, SquarePair } from '../types/chess';
 import {
   getCapturedSquare,
   getCapturedType,
@@ -5,12 +6,11 @@ import {
   getOrigin,
   NO_PIECE,
   type EncodedMove,
-} from '../../engine/encoding';
-import { generateLegalTacticalMoves } from '../../engine/legalMoves';
-import { getSquareName } from '../../engine/notation';
-import type { Position } from '../../engine/Position';
-import { evaluateExchange } from '../../engine/staticExchange';
-import type { Square, SquarePair } from '../../types/chess';
+} from './encoding';
+import { generateLegalTacticalMoves } from './legalMoves';
+import { getSquareName } from './notation';
+import type { Position } from './Position';
+import { evaluateExchange } from './staticExchange';
 
 interface WinningCapture {
   move: EncodedMove;

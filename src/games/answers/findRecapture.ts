@@ -1,4 +1,4 @@
-import { getSquarePair, listWinningCaptures } from '../../coaching/risk/captures';
+import { getSquarePair, listWinningCaptures } from '../../engine/captures';
 import { convertToUci } from '../../engine/notation';
 import { parseFen } from '../../engine/positionFen';
 import type { Square, UciMove } from '../../types/chess';

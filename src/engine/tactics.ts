@@ -1,12 +1,8 @@
-import { inspectAfterMoves } from '../../coaching/risk/variations';
-import type { EncodedMove } from '../../engine/encoding';
-import {
-  generateLegalMoves,
-  generateLegalTacticalMoves,
-  isMatingMove,
-} from '../../engine/legalMoves';
-import type { Position } from '../../engine/Position';
-import { evaluateExchange, getMaterialGain } from '../../engine/staticExchange';
+import type { EncodedMove } from './encoding';
+import { generateLegalMoves, generateLegalTacticalMoves, isMatingMove } from './legalMoves';
+import { inspectAfterMoves } from './moveSequences';
+import type { Position } from './Position';
+import { evaluateExchange, getMaterialGain } from './staticExchange';
 
 /** Returns the first move with the lowest cost, or null when `moves` is empty. */
 export function findCheapestMove(
