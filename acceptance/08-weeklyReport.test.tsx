@@ -17,16 +17,29 @@ const ONE_GAME_SEEDS = [
   seedGameRecord(createGameRecord({ playedAt: '2027-01-10T18:00', stops: [createStop()] })),
 ];
 
-test('shows the most failed idea and the last failed position on Monday', async () => {
+async function openReportOnMonday() {
   await renderApp({ seeds: FIVE_STOP_SEEDS, now: MONDAY_MORNING });
-
   await openParentHub();
   await pressButton('See report');
+}
+
+test('counts the stops of last week on Monday', async () => {
+  await openReportOnMonday();
 
   expect(screen.getByRole('heading', { name: 'Mo’s week 4–10 Jan' })).toBeOnTheScreen();
   expect(screen.getByLabelText('5 Stops')).toBeOnTheScreen();
   expect(screen.getByLabelText('2 Solved')).toBeOnTheScreen();
+});
+
+test('shows the most failed idea as the focus', async () => {
+  await openReportOnMonday();
+
   expect(screen.getByRole('heading', { name: 'Can they take it?' })).toBeOnTheScreen();
+});
+
+test('explains the last failed position', async () => {
+  await openReportOnMonday();
+
   expect(
     screen.getByText('Mo put the knight where the other side’s queen could take it.'),
   ).toBeOnTheScreen();

@@ -21,8 +21,17 @@ test('returns to Profile Setup after deleting the only profile', async () => {
   expect(screen.getByRole('heading', { name: 'Add your child' })).toBeOnTheScreen();
 });
 
-test('no longer shows or stores the games of a deleted profile', async () => {
+test('removes the games of a deleted profile from storage', async () => {
   const { storage } = await renderApp({ seeds });
+  await openDeleteDialog();
+
+  await pressButton('Delete profile');
+
+  expect([...storage.rows].join()).not.toContain(DEFAULT_PROFILE_ID);
+});
+
+test('shows no games to a new profile with the nickname of a deleted one', async () => {
+  await renderApp({ seeds });
   await openDeleteDialog();
 
   await pressButton('Delete profile');
@@ -32,7 +41,6 @@ test('no longer shows or stores the games of a deleted profile', async () => {
   await pressButton('Games');
 
   expect(screen.getByText('No games yet')).toBeOnTheScreen();
-  expect([...storage.rows].join()).not.toContain(DEFAULT_PROFILE_ID);
 });
 
 test('shows only the games of the sibling who remains', async () => {

@@ -5,8 +5,8 @@ import { App } from '../App';
 import { createDeviceServices } from '../src/device/createDeviceServices';
 import type { Services } from '../src/services/Services';
 import { createBrowserGameInputServices } from './browser/createBrowserGameInputServices';
+import { createBrowserVoiceCache } from './browser/createBrowserVoiceCache';
 import { ignoreAutoplayErrors } from './browser/ignoreAutoplayErrors';
-import { createBrowserVoiceCache } from './createBrowserVoiceCache';
 import { applySampleFamily } from './seed/applySampleFamily';
 
 /** The development server runs on the machine that serves the bundle. */

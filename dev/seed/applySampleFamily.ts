@@ -1,5 +1,5 @@
 import type { StoreServices } from '../../src/services/StoreServices';
-import { createMemoryStorage } from './createMemoryStorage';
+import { createMemoryStorage } from '../storage/createMemoryStorage';
 import { createSampleFamilySeeds } from './sampleFamily';
 import { seedStorage } from './seedStorage';
 

@@ -2,7 +2,7 @@ import { createSeededRandom } from '../../src/random/random';
 import type { AudioOutput, FeedbackKind } from '../../src/services/AudioOutput';
 import type { Services } from '../../src/services/Services';
 import { waitForDelay } from '../../src/timing/waitForDelay';
-import type { MemoryStorage } from '../seed/createMemoryStorage';
+import type { MemoryStorage } from '../storage/createMemoryStorage';
 import { createBlockingEngine } from './createBlockingEngine';
 import { createFakeApiClient } from './createFakeApiClient';
 import { createFakeGameInputServices } from './createFakeGameInputServices';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { StoreServices } from '../../src/services/StoreServices';
 import { DEFAULT_NOW } from '../seed/builders';
-import { createMemoryStorage, type MemoryStorage } from '../seed/createMemoryStorage';
+import { createMemoryStorage, type MemoryStorage } from '../storage/createMemoryStorage';
 
 export function createFakeStoreServices(
   storage = createMemoryStorage(),

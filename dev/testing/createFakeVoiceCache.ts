@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { VoiceCache } from '../../src/services/VoiceCache';
-import { createMemoryVoiceCache } from '../createMemoryVoiceCache';
+import { createMemoryVoiceCache } from '../storage/createMemoryVoiceCache';
 
 export function createFakeVoiceCache(): VoiceCache {
   return createMemoryVoiceCache(

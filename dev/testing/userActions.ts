@@ -62,3 +62,10 @@ export async function setAppActive(services: FakeServices, isActive: boolean): P
   act(() => services.foreground.setActive(isActive));
   await advanceTime(TIME_STEP_MS);
 }
+
+/** Starts on the parent hub and ends on the list of games. */
+export async function deleteOnlyGame(): Promise<void> {
+  await pressButton('Games');
+  await pressButton(/^Delete the game/);
+  await pressButton('Delete game');
+}

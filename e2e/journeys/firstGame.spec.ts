@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { createMemoryStorage } from '../../dev/seed/createMemoryStorage';
+import { createMemoryStorage } from '../../dev/storage/createMemoryStorage';
 import { findKnightBlunder } from '../../dev/testing/findKnightBlunder';
 import { chooseBestMove } from '../../dev/testing/moveChoosers';
 import { readLiveGame } from '../../dev/testing/readLiveGame';

@@ -1,5 +1,5 @@
 import type { EvenBetterPuzzle } from '../types/puzzle';
-import { calculatePrize, checkEvenBetterMove } from './evenBetter';
+import { checkEvenBetterMove } from './evenBetter';
 import { createPuzzlePosition } from './puzzleRules';
 
 const puzzle: EvenBetterPuzzle = {
@@ -32,26 +32,4 @@ test('recaptures after the capture of a defended piece', () => {
   const result = checkEvenBetterMove(puzzle, start, 'd4f6');
 
   expect(result).toEqual({ status: 'missed', reason: 'losesMaterial', reply: 'g7f6' });
-});
-
-describe('calculatePrize', () => {
-  test('values a free piece in full', () => {
-    expect(calculatePrize(puzzle.fen, 'd4d1')).toEqual({
-      kind: 'capture',
-      piece: 'n',
-      netValue: 3,
-    });
-  });
-
-  test('subtracts the recapture', () => {
-    expect(calculatePrize(puzzle.fen, 'd4f6')).toMatchObject({ piece: 'r', netValue: -4 });
-  });
-
-  test('reports a mating capture as mate', () => {
-    expect(calculatePrize('n6k/6pp/8/8/8/8/8/R5K1 w - - 0 1', 'a1a8')).toEqual({ kind: 'mate' });
-  });
-
-  test('returns null for a quiet move', () => {
-    expect(calculatePrize(puzzle.fen, 'd4d5')).toBeNull();
-  });
 });

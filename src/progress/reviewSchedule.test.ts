@@ -27,13 +27,19 @@ test('removes a stop that a second try solves', () => {
   );
 });
 
-test('returns a solved puzzle after 3 days and then after 7', () => {
-  const afterFirstReview = recordReviewScore(NEW_REVIEWS, STOP.id, 3, createDate(2, 9));
-  const afterSecondReview = recordReviewScore(afterFirstReview, STOP.id, 2, createDate(5, 9));
+test.each([
+  { intervalIndex: 0, expectedDayCount: 3 },
+  { intervalIndex: 1, expectedDayCount: 7 },
+])(
+  'returns a puzzle solved at interval $intervalIndex after $expectedDayCount days',
+  ({ intervalIndex, expectedDayCount }) => {
+    const reviews = [{ ...NEW_REVIEWS[0], intervalIndex }];
 
-  expect(new Date(afterFirstReview[0].dueAt)).toEqual(createDate(5));
-  expect(new Date(afterSecondReview[0].dueAt)).toEqual(createDate(12));
-});
+    const [review] = recordReviewScore(reviews, STOP.id, 2, createDate(5, 9));
+
+    expect(new Date(review.dueAt)).toEqual(createDate(5 + expectedDayCount));
+  },
+);
 
 test('removes a puzzle that is solved after the last interval', () => {
   const reviews = [{ ...NEW_REVIEWS[0], intervalIndex: 2 }];

@@ -1,6 +1,6 @@
-import { createMemoryStorage } from '../../dev/seed/createMemoryStorage';
 import { seedLargeHistory } from '../../dev/seed/largeHistory';
 import { openStore, seedStorage } from '../../dev/seed/seedStorage';
+import { createMemoryStorage } from '../../dev/storage/createMemoryStorage';
 import { createFakeStoreServices } from '../../dev/testing/createFakeStoreServices';
 import { selectGameEntries } from './historySlice';
 import { loadGameRecords } from './historyThunks';

@@ -1,6 +1,6 @@
 import { STANDARD_START_FEN } from '../chess/fen';
+import { convertToGameRecord } from '../coaching/liveGame/convertToGameRecord';
 import { createLiveGame } from '../coaching/liveGame/createLiveGame';
-import { convertToGameRecord } from '../coaching/liveGame/gameSummary';
 import { reduceLiveGame, type LiveGameEvent } from '../coaching/liveGame/liveGameReducer';
 import type { GameResult } from '../types/game';
 import type { LiveGame } from '../types/liveGame';

@@ -1,7 +1,7 @@
 import { createGameRecord, DEFAULT_PROFILE_ID } from '../../dev/seed/builders';
-import { createMemoryStorage, type MemoryStorage } from '../../dev/seed/createMemoryStorage';
 import { MATE_IN_ONE_MOVES, seedLiveGame } from '../../dev/seed/liveGames';
 import { openStore, seedGameRecord, seedProfile, seedStorage } from '../../dev/seed/seedStorage';
+import { createMemoryStorage, type MemoryStorage } from '../../dev/storage/createMemoryStorage';
 import { createFakeStoreServices } from '../../dev/testing/createFakeStoreServices';
 import { selectActiveLiveGame } from './activeProfileSelectors';
 import { selectAdventureProgress } from './adventureSlice';

@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '../../dev/seed/createMemoryStorage';
 import { openStore } from '../../dev/seed/seedStorage';
+import { createMemoryStorage } from '../../dev/storage/createMemoryStorage';
 import { createFakeStoreServices } from '../../dev/testing/createFakeStoreServices';
 import storageV1 from './fixtures/storage-v1.json';
 import { loadGameRecords } from './historyThunks';

@@ -1,7 +1,7 @@
 import { getPrizeValue } from '../../../dev/testing/getGainValue';
 import { getIncorrectAnswer, playAnswers, solvePuzzle } from '../../../dev/testing/solvePuzzle';
 import { PUZZLES } from '../../curriculum/puzzles';
-import { calculatePrize } from '../../games/evenBetter';
+import { calculatePrize } from '../../games/answers/calculateMoveGain';
 import { calculateWonPrize } from '../../games/presenters/prizes';
 import { PUZZLE_TYPES } from '../../types/curriculum';
 import type { Puzzle } from '../../types/puzzle';

@@ -1,6 +1,6 @@
 import type { Engine } from '../../engine/Engine';
 import { acceptMove, createMiss } from '../../games/answers/answerResults';
-import { calculatePrize } from '../../games/evenBetter';
+import { calculatePrize } from '../../games/answers/calculateMoveGain';
 import { createPuzzlePosition } from '../../games/puzzleRules';
 import type { UciMove } from '../../types/chess';
 import type { StopKind } from '../../types/game';

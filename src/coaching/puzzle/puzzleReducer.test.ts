@@ -10,10 +10,15 @@ import { createPuzzleState, reducePuzzle } from './puzzleReducer';
 
 const PHASE_ENDED = { type: 'phaseEnded' } as const;
 
-test('speaks the leading lines before the question, and repeats only the question', () => {
+test('speaks the leading lines before the question', () => {
   const state = createPuzzleState({ puzzle: RESCUE_EXAMPLE, leadingLineIds: ['rescue.welcome'] });
 
   expect(state.cue.lineIds).toEqual(['rescue.welcome', 'rescue.question.tap']);
+});
+
+test('omits the leading lines from the repeated prompt', () => {
+  const state = createPuzzleState({ puzzle: RESCUE_EXAMPLE, leadingLineIds: ['rescue.welcome'] });
+
   expect(state.promptLineIds).toEqual(['rescue.question.tap']);
 });
 

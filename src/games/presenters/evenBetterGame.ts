@@ -6,8 +6,8 @@ import { EXCHANGE_VALUES_CP, PAWN } from '../../engine/encoding';
 import { parseFen } from '../../engine/positionFen';
 import type { MiniGame, PuzzleMarks } from '../../types/miniGame';
 import type { EvenBetterPuzzle } from '../../types/puzzle';
+import { calculatePrize } from '../answers/calculateMoveGain';
 import { findRecapture } from '../answers/findRecapture';
-import { calculatePrize } from '../evenBetter';
 import { calculateWonPrize, getPrizeCue } from './prizes';
 
 type BerryPiles = NonNullable<PuzzleMarks['berryPiles']>;

@@ -5,7 +5,7 @@ import { parseUciMove } from '../../chess/uci';
 import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { PuzzleCue } from '../../types/miniGame';
 import type { Prize, PuzzlePosition } from '../../types/puzzle';
-import { calculatePrize } from '../evenBetter';
+import { calculatePrize } from '../answers/calculateMoveGain';
 
 const SPOKEN_VALUES = [1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
 

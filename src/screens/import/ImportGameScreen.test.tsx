@@ -49,6 +49,14 @@ test("saves pasted PGN with the result from the child's side", async () => {
   expect(listSavedGames(services)).toMatchObject([
     { source: 'imported', childColor: 'b', result: 'win' },
   ]);
+});
+
+test('offers the replay of a saved game', async () => {
+  await openImportScreen();
+  await importText(PGN);
+
+  await saveAsBlack();
+
   expect(screen.getByRole('button', { name: 'Replay with Pim' })).toBeOnTheScreen();
 });
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ParentScreenLayout } from '../../components/layout/ParentScreenLayout';
+import { LevelModeControl } from '../../components/parent/LevelModeControl';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { profileChanged, selectActiveProfile } from '../../store/profilesSlice';
 import type { ScreenProps } from '../../types/navigation';
@@ -9,7 +10,6 @@ import { MAX_LEVEL, MIN_LEVEL } from '../../types/profile';
 import { Card } from '../../ui/components/Card';
 import { Text } from '../../ui/components/Text';
 import { SPACING } from '../../ui/tokens';
-import { LevelModeControl } from '../profiles/LevelModeControl';
 import { OpponentOption } from './OpponentOption';
 
 const LEVELS = Array.from({ length: MAX_LEVEL - MIN_LEVEL + 1 }, (_, index) => MIN_LEVEL + index);

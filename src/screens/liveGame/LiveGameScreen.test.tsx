@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { seedLiveGame, STOP_EXAMPLES } from '../../../dev/seed/liveGames';
 import { seedProfile, type Seed } from '../../../dev/seed/seedStorage';
+import { listSavedGames } from '../../../dev/testing/listSavedGames';
 import { relaunchApp, renderApp } from '../../../dev/testing/renderApp';
 import {
   advanceTime,
@@ -109,21 +110,21 @@ test('lets the screen sleep again after leaving the game', async () => {
 });
 
 test('saves a resigned game as a loss, behind the gate', async () => {
-  const { storage } = await renderGame();
+  const services = await renderGame();
 
   await pressButton('End the game');
   await passGate();
   await pressButton('Resign');
 
-  expect([...storage.rows.values()].at(-1)).toContain('"result":"loss"');
+  expect(listSavedGames(services)).toMatchObject([{ result: 'loss' }]);
 });
 
 test('saves a replaced game as unfinished', async () => {
-  const { storage } = await renderGame();
+  const services = await renderGame();
   await pressButton('Back');
 
   await pressButton('Play');
   await pressButton('New game');
 
-  expect([...storage.rows.values()].at(-1)).toContain('"result":"unfinished"');
+  expect(listSavedGames(services)).toMatchObject([{ result: 'unfinished' }]);
 });

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { convertToGameRecord, findGameHighlight } from '../../coaching/liveGame/gameSummary';
+import { convertToGameRecord } from '../../coaching/liveGame/convertToGameRecord';
+import { findGameHighlight } from '../../coaching/liveGame/findGameHighlight';
 import { calculateGameStars } from '../../progress/stars';
 import { selectActiveLiveGame } from '../../store/activeProfileSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { CoachCharacter } from '../../components/coach/CoachCharacter';
 import { ParentScreenLayout } from '../../components/layout/ParentScreenLayout';
+import { LevelModeControl } from '../../components/parent/LevelModeControl';
 import {
   countNicknameCharacters,
   MAX_NICKNAME_LENGTH,
@@ -21,7 +22,6 @@ import { RADIUS } from '../../ui/tokens';
 import { useAvatarBackdropColor } from '../../ui/useAvatarBackdropColor';
 import { AvatarColorPicker } from './AvatarColorPicker';
 import { ExperiencePicker } from './ExperiencePicker';
-import { LevelModeControl } from './LevelModeControl';
 import { LevelStepper } from './LevelStepper';
 
 interface ProfileFormProps {

@@ -5,18 +5,12 @@ import { CoachMessageLayout } from '../../components/layout/CoachMessageLayout';
 import { useNarration } from '../../hooks/useNarration';
 import { Card } from '../../ui/components/Card';
 import { Glyph } from '../../ui/components/Glyph';
-import { IconButton } from '../../ui/components/IconButton';
 import { ProgressBar } from '../../ui/components/ProgressBar';
 import { SPACING } from '../../ui/tokens';
 
 interface ReplayIntroProps {
   fraction: number;
   onSpeechEnd: () => void;
-  onBack: () => void;
-}
-
-interface ReplayLoadFailureProps {
-  onRetry: () => void;
   onBack: () => void;
 }
 
@@ -36,16 +30,6 @@ export function ReplayIntro({ fraction, onSpeechEnd, onBack }: ReplayIntroProps)
           <ProgressBar label={t('replay.preparing')} fraction={fraction} />
         </View>
       </Card>
-    </CoachMessageLayout>
-  );
-}
-
-export function ReplayLoadFailure({ onRetry, onBack }: ReplayLoadFailureProps): ReactElement {
-  const { t } = useTranslation();
-  const narration = useNarration({ lines: ['replay.loadFailed'] });
-  return (
-    <CoachMessageLayout narration={narration} pose='thinking' onBack={onBack}>
-      <IconButton glyph='retry' tone='primary' label={t('common.retry')} onPress={onRetry} />
     </CoachMessageLayout>
   );
 }

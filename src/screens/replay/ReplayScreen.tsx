@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { ScreenProps } from '../../types/navigation';
+import { ReplayIntro } from './ReplayIntro';
+import { ReplayLoadFailure } from './ReplayLoadFailure';
 import { ReplayPlayer } from './ReplayPlayer';
-import { ReplayLoadFailure, ReplayIntro } from './ReplayIntro';
 import { useReplayPreparation } from './useReplayPreparation';
 
 export function ReplayScreen({

@@ -1,4 +1,4 @@
-import type { VoiceCache } from '../src/services/VoiceCache';
+import type { VoiceCache } from '../../src/services/VoiceCache';
 
 export function createMemoryVoiceCache(
   hashText: VoiceCache['hashText'],

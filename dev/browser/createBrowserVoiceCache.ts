@@ -1,6 +1,6 @@
-import { hashText } from '../src/device/hashText';
-import type { VoiceCache } from '../src/services/VoiceCache';
-import { createMemoryVoiceCache } from './createMemoryVoiceCache';
+import { hashText } from '../../src/device/hashText';
+import type { VoiceCache } from '../../src/services/VoiceCache';
+import { createMemoryVoiceCache } from '../storage/createMemoryVoiceCache';
 
 /** Stands in for expo-file-system, which a browser lacks. */
 export function createBrowserVoiceCache(): VoiceCache {
