@@ -8,7 +8,7 @@ import { BoardThumbnail } from '../src/components/board/BoardThumbnail';
 
 const SUNDAY_NIGHT = new Date('2027-01-10T23:59:30');
 const MONDAY_MORNING = new Date('2027-01-11T08:00');
-const GEAR_WITH_DOT = 'Grown-ups, new weekly report';
+const UNREAD_REPORT_LABEL = 'Grown-ups, new weekly report';
 
 /** In the week before `MONDAY_MORNING`, Mo has five stops, three failed on "Can they take it?". */
 const FIVE_STOP_SEEDS = createSampleFamilySeeds(MONDAY_MORNING);
@@ -52,11 +52,11 @@ test('explains the last failed position', async () => {
 
 test('builds the report in an app left open over Sunday night', async () => {
   await renderApp({ seeds: ONE_GAME_SEEDS, now: SUNDAY_NIGHT });
-  expect(screen.queryByRole('button', { name: GEAR_WITH_DOT })).toBeNull();
+  expect(screen.queryByRole('button', { name: UNREAD_REPORT_LABEL })).toBeNull();
 
   await advanceTime(60_000);
 
-  expect(screen.getByRole('button', { name: GEAR_WITH_DOT })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: UNREAD_REPORT_LABEL })).toBeOnTheScreen();
 });
 
 test('builds the report on return to the foreground on Monday', async () => {
@@ -66,5 +66,5 @@ test('builds the report on return to the foreground on Monday', async () => {
   jest.setSystemTime(MONDAY_MORNING);
   await setAppActive(services, true);
 
-  expect(screen.getByRole('button', { name: GEAR_WITH_DOT })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: UNREAD_REPORT_LABEL })).toBeOnTheScreen();
 });

@@ -6,9 +6,9 @@ import { renderApp } from '../dev/testing/renderApp';
 import { createSeededRandom, pickElement } from '../src/random/random';
 
 const TAP_COUNT = 5000;
-const DOUBLE_TAP_CHANCE = 0.15;
+const DOUBLE_TAP_PROBABILITY = 0.15;
 /** Leaving is rare, so that the taps reach deep into each activity. */
-const BACK_CHANCE = 0.01;
+const BACK_PROBABILITY = 0.01;
 const PAUSES_MS = [20, 300, 1500];
 /** After this many taps, the run checks that Home can still be reached. */
 const HOME_CHECK_INTERVAL = 125;
@@ -37,11 +37,11 @@ function filterByLabel(controls: ReturnType<typeof listControls>, pattern: RegEx
   return controls.filter((control) => pattern.test(control.props.accessibilityLabel));
 }
 
-/** Favours pieces and their destinations, as a child does; uniform taps would rarely make a move. */
+/** Favors pieces and their destinations, as a child does; uniform taps would rarely make a move. */
 function pickControl() {
   const controls = listControls();
   const patterns =
-    random() < BACK_CHANCE
+    random() < BACK_PROBABILITY
       ? [/^Back$/]
       : [
           /possible move$/,
@@ -63,7 +63,7 @@ function skipTime(durationMs: number) {
 async function tapRandomControl() {
   const control = pickControl();
   fireEvent.press(control);
-  if (random() < DOUBLE_TAP_CHANCE) {
+  if (random() < DOUBLE_TAP_PROBABILITY) {
     fireEvent.press(control);
   }
   await skipTime(pickElement(random, PAUSES_MS));

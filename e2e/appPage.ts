@@ -69,7 +69,7 @@ export async function openParentHub(page: Page): Promise<void> {
   await passGate(page);
 }
 
-/** Writes `screenshots/<size>-<colour scheme>/<name>.png`. */
+/** Writes `screenshots/<size>-<color scheme>/<name>.png`. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const variant = test.info().project.name.replace('screenshots-', '');
   await page.waitForTimeout(ANIMATION_SETTLE_MS);

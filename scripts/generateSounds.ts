@@ -17,7 +17,7 @@ interface Tone {
 }
 
 /** An inharmonic overtone and a fast decay give the timbre of wood. */
-function createKnock(frequencyHz: number, startSeconds: number): Tone[] {
+function createPercussiveTones(frequencyHz: number, startSeconds: number): Tone[] {
   return [
     { frequencyHz, startSeconds, decaySeconds: 0.028, amplitude: 0.4 },
     { frequencyHz: frequencyHz * 2.76, startSeconds, decaySeconds: 0.012, amplitude: 0.18 },
@@ -25,7 +25,7 @@ function createKnock(frequencyHz: number, startSeconds: number): Tone[] {
 }
 
 /** An overtone two octaves up gives the timbre of a marimba. */
-function createChime(frequencyHz: number, startSeconds: number): Tone[] {
+function createMelodicTones(frequencyHz: number, startSeconds: number): Tone[] {
   return [
     { frequencyHz, startSeconds, decaySeconds: 0.12, amplitude: 0.22 },
     { frequencyHz: frequencyHz * 4, startSeconds, decaySeconds: 0.03, amplitude: 0.03 },
@@ -33,10 +33,14 @@ function createChime(frequencyHz: number, startSeconds: number): Tone[] {
 }
 
 const SOUND_TONES: Record<string, Tone[]> = {
-  move: createKnock(392, 0),
-  capture: [...createKnock(523, 0), ...createKnock(330, 0.07)],
-  stop: [...createChime(523, 0), ...createChime(698, 0.16)],
-  star: [...createChime(784, 0), ...createChime(1047, 0.08), ...createChime(1319, 0.16)],
+  move: createPercussiveTones(392, 0),
+  capture: [...createPercussiveTones(523, 0), ...createPercussiveTones(330, 0.07)],
+  stop: [...createMelodicTones(523, 0), ...createMelodicTones(698, 0.16)],
+  star: [
+    ...createMelodicTones(784, 0),
+    ...createMelodicTones(1047, 0.08),
+    ...createMelodicTones(1319, 0.16),
+  ],
 };
 
 function calculateSample(tone: Tone, timeSeconds: number): number {

@@ -1,6 +1,6 @@
-import type { Prize } from '../../src/types/puzzle';
+import type { MoveGain } from '../../src/types/puzzle';
 
 /** In pawns; a mate outranks every capture. */
-export function getPrizeValue(prize: Prize | null): number {
-  return prize?.kind === 'mate' ? Infinity : (prize?.netValue ?? 0);
+export function getGainValue(gain: MoveGain | null): number {
+  return gain?.kind === 'mate' ? Infinity : (gain?.netValue ?? 0);
 }

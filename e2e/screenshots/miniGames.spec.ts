@@ -28,7 +28,7 @@ import { captureScreen, getButton, getSquare, openApp } from '../appPage';
 /** Longer than the timeout of any spoken line. */
 const SKIP_DURATION_MS = 15_000;
 const REPLY_DURATION_MS = 1500;
-/** The middle tiers add several badges, and a good move that wins berries. */
+/** The middle tiers add several badges, and a good move that wins material. */
 const CAPTURED_TIERS = [
   ...PUZZLE_TYPES.flatMap((type) => [[type, 1] as const, [type, 4] as const]),
   ['opening', 2],

@@ -4,7 +4,7 @@ import { getSideToMove, parsePlacement } from './fen';
 import { getOppositeColor } from './pieces';
 import { formatUciMove, parseUciMove } from './uci';
 
-/** A legal move with its effects, as serialisable data. */
+/** A legal move with its effects, as serializable data. */
 export interface AppliedMove extends SquarePair {
   uci: UciMove;
   san: string;

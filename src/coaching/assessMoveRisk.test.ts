@@ -100,7 +100,7 @@ describe('promotionThreat', () => {
   });
 });
 
-describe('missed chances', () => {
+describe('missed opportunities', () => {
   test.each([
     [
       'missedCapture',

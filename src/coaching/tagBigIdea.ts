@@ -47,13 +47,13 @@ interface StoppedMove {
   currentBigIdeaId: BigIdeaId;
 }
 
-function listFittingIdeas({ fen, move: uciMove, risk, previousMove }: StoppedMove): BigIdeaId[] {
+function listApplicableIdeas({ fen, move: uciMove, risk, previousMove }: StoppedMove): BigIdeaId[] {
   const position = parseFen(fen);
   const move = parseLegalMove(position, uciMove);
   const exchangeCp = evaluateExchange(position, move);
   const losesPiece = risk.kind === 'hangingPiece' || risk.kind === 'tacticalThreat';
   const missesWin = isMissedOpportunity(risk.kind);
-  const isFitting: Partial<Record<BigIdeaId, boolean>> = {
+  const isApplicable: Partial<Record<BigIdeaId, boolean>> = {
     opponentThreat: previousMove !== null && isIgnoredThreat(fen, risk, previousMove),
     exchangeValue: losesPiece && isCapture(move) && exchangeCp < 0,
     kingRestriction: losesPiece && hasBareKing(fen, getOppositeColor(getSideToMove(fen))),
@@ -62,12 +62,12 @@ function listFittingIdeas({ fen, move: uciMove, risk, previousMove }: StoppedMov
     candidateMoves: missesWin && exchangeCp > 0,
   };
   return IDEAS_BY_SPECIFICITY.filter(
-    (id) => id === GENERAL_IDEA_BY_KIND[risk.kind] || isFitting[id],
+    (id) => id === GENERAL_IDEA_BY_KIND[risk.kind] || isApplicable[id],
   );
 }
 
 /** Returns the current Big Idea when it fits the stop, and otherwise the most specific that does. */
 export function tagBigIdea(stoppedMove: StoppedMove): BigIdeaId {
-  const fittingIdeas = listFittingIdeas(stoppedMove);
-  return fittingIdeas.find((id) => id === stoppedMove.currentBigIdeaId) ?? fittingIdeas[0];
+  const applicableIdeas = listApplicableIdeas(stoppedMove);
+  return applicableIdeas.find((id) => id === stoppedMove.currentBigIdeaId) ?? applicableIdeas[0];
 }

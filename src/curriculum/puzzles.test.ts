@@ -1,5 +1,5 @@
 import { validateFen } from 'chess.js';
-import { getPrizeValue } from '../../dev/testing/getGainValue';
+import { getGainValue } from '../../dev/testing/getGainValue';
 import { playPuzzleMoves, playRevealedMoves } from '../../dev/testing/playPuzzleMoves';
 import { getPatternKey } from '../../scripts/puzzles/patternKey';
 import {
@@ -13,7 +13,7 @@ import { getOppositeColor } from '../chess/pieces';
 import { findCheckedKing, getPositionStatus, loadPosition } from '../chess/rules';
 import { parseUciMove } from '../chess/uci';
 import { findEndangeredSquares } from '../coaching/findEndangeredSquares';
-import { calculatePrize } from '../games/answers/calculateMoveGain';
+import { calculateMoveGain } from '../games/answers/calculateMoveGain';
 import { checkPuzzleTap } from '../games/checkStop';
 import { listOpenTasks } from '../games/opening';
 import { checkPuzzleMove, createPuzzlePosition } from '../games/puzzleRules';
@@ -42,9 +42,9 @@ function listFinalPositions(puzzle: MovePuzzle) {
     .map((childMoves) => playPuzzleMoves(puzzle, childMoves));
 }
 
-function getFinalPrizeValue({ turns }: PuzzlePosition) {
+function getFinalGainValue({ turns }: PuzzlePosition) {
   const { fenBefore, move } = turns[turns.length - 1];
-  return getPrizeValue(calculatePrize(fenBefore, move));
+  return getGainValue(calculateMoveGain(fenBefore, move));
 }
 
 function haveSameMembers(first: readonly string[], second: readonly string[]) {
@@ -237,7 +237,7 @@ describe('the goal of each game', () => {
     );
 
     const failingIds = listFailingIds(puzzles, (puzzle) =>
-      listFinalPositions(puzzle).every((position) => getFinalPrizeValue(position) >= 2),
+      listFinalPositions(puzzle).every((position) => getFinalGainValue(position) >= 2),
     );
 
     expect(failingIds).toEqual([]);
@@ -247,9 +247,9 @@ describe('the goal of each game', () => {
     const puzzles = PUZZLES.filter((puzzle) => puzzle.type === 'evenBetter');
 
     const failingIds = listFailingIds(puzzles, (puzzle) => {
-      const minValue = getPrizeValue(calculatePrize(puzzle.fen, puzzle.baselineMove)) + 2;
+      const minValue = getGainValue(calculateMoveGain(puzzle.fen, puzzle.baselineMove)) + 2;
       return listFinalPositions(puzzle).every(
-        (position) => getFinalPrizeValue(position) >= minValue,
+        (position) => getFinalGainValue(position) >= minValue,
       );
     });
 

@@ -24,13 +24,14 @@ export async function chooseOpponentMove(
   engine: Engine,
   { fen, level, random, signal }: OpponentMoveRequest,
 ): Promise<UciMove> {
-  const { randomMoveChance, concedesLostGames, noiseCp, ...searchLimits } = getLevelSettings(level);
+  const { randomMoveProbability, concedesLostGames, noiseCp, ...searchLimits } =
+    getLevelSettings(level);
   const position = parseFen(fen);
   const legalMoves = generateLegalMoves(position);
   if (legalMoves.length === 0) {
     throw new RangeError(`fen must have a legal move, received ${fen}`);
   }
-  if (legalMoves.length === 1 || random() < randomMoveChance) {
+  if (legalMoves.length === 1 || random() < randomMoveProbability) {
     return convertToUci(pickElement(random, legalMoves));
   }
   const concedingMoves = concedesLostGames ? listConcedingMoves(position) : [];

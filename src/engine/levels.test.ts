@@ -8,8 +8,8 @@ test.each([
   [1, 0.3],
   [4, 0.2],
   [10, 0],
-])('gives level %d a random move chance of %d', (level, expectedChance) => {
-  expect(getLevelSettings(level).randomMoveChance).toBeCloseTo(expectedChance);
+])('gives level %d a random move probability of %d', (level, expectedChance) => {
+  expect(getLevelSettings(level).randomMoveProbability).toBeCloseTo(expectedChance);
 });
 
 test('uses quiescence from level 3 on', () => {

@@ -1,6 +1,6 @@
 import { MAX_LEVEL, MIN_LEVEL } from '../types/profile';
 
-const MAX_RANDOM_MOVE_CHANCE = 0.3;
+const MAX_RANDOM_MOVE_PROBABILITY = 0.3;
 const FIRST_QUIESCENCE_LEVEL = 3;
 
 /** Indexed by `level - 1`. The top level keeps just enough noise to vary its openings. */
@@ -13,7 +13,7 @@ interface LevelSettings {
   noiseCp: number;
   concedesLostGames: boolean;
   usesQuiescence: boolean;
-  randomMoveChance: number;
+  randomMoveProbability: number;
 }
 
 export function getLevelSettings(level: number): LevelSettings {
@@ -26,6 +26,7 @@ export function getLevelSettings(level: number): LevelSettings {
     noiseCp: NOISE_BY_LEVEL_CP[level - MIN_LEVEL],
     concedesLostGames: level === MIN_LEVEL,
     usesQuiescence: level >= FIRST_QUIESCENCE_LEVEL,
-    randomMoveChance: (MAX_RANDOM_MOVE_CHANCE * (MAX_LEVEL - level)) / (MAX_LEVEL - MIN_LEVEL),
+    randomMoveProbability:
+      (MAX_RANDOM_MOVE_PROBABILITY * (MAX_LEVEL - level)) / (MAX_LEVEL - MIN_LEVEL),
   };
 }

@@ -5,7 +5,7 @@ import type { Position } from './Position';
 import { evaluateExchange, getMaterialGain } from './staticExchange';
 
 /** Returns the first move with the lowest cost, or null when `moves` is empty. */
-export function findCheapestMove(
+export function findLowestCostMove(
   moves: readonly EncodedMove[],
   getCost: (move: EncodedMove) => number,
 ): EncodedMove | null {
@@ -39,6 +39,6 @@ export function findWinningReply(position: Position, move: EncodedMove): Encoded
     const winningReplies = generateLegalTacticalMoves(position).filter(
       (reply) => evaluateExchange(position, reply) > getMaterialGain(move),
     );
-    return findCheapestMove(winningReplies, (reply) => -evaluateExchange(position, reply));
+    return findLowestCostMove(winningReplies, (reply) => -evaluateExchange(position, reply));
   });
 }

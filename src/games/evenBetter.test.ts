@@ -16,7 +16,7 @@ const puzzle: EvenBetterPuzzle = {
 };
 const start = createPuzzlePosition(puzzle);
 
-test('is solved by the bigger prize', () => {
+test('is solved by the larger gain', () => {
   expect(checkEvenBetterMove(puzzle, start, 'd4d1').status).toBe('solved');
 });
 

@@ -3,7 +3,7 @@ import { generateLegalMoves } from '../engine/legalMoves';
 import { createPositionAfterMoves } from '../engine/moveSequences';
 import type { Position } from '../engine/Position';
 import { evaluateExchange } from '../engine/staticExchange';
-import { allowsMateInOne, findCheapestMove } from '../engine/tactics';
+import { allowsMateInOne, findLowestCostMove } from '../engine/tactics';
 import type { UciMove } from '../types/chess';
 import type {
   AnswerResult,
@@ -27,7 +27,7 @@ function refuteMateAttempt(fen: string, move: UciMove, isLastMove: boolean): Mis
   const defenses = generateLegalMoves(enginePosition).filter(
     (reply) => isLastMove || !allowsMateInOne(enginePosition, reply),
   );
-  const defense = findCheapestMove(defenses, (reply) => -evaluateExchange(enginePosition, reply));
+  const defense = findLowestCostMove(defenses, (reply) => -evaluateExchange(enginePosition, reply));
   if (defense === null) {
     return createMiss('stalemate');
   }

@@ -33,7 +33,7 @@ describe('Rescue', () => {
     expect(state).toMatchObject({ phase: 'solved', stars: 3 });
   });
 
-  test('lights the path of the attacker after a tap on a safe piece', () => {
+  test('highlights the path of the attacker after a tap on a safe piece', () => {
     const state = playAnswers(RESCUE_EXAMPLE, ['h2']);
 
     expect(getPuzzleMarks(state).highlightedSquares).toEqual(['d8', 'd7', 'd6', 'd5']);
@@ -64,7 +64,7 @@ describe('Mate Hunt', () => {
     });
   });
 
-  test('lights the free squares of the king as its hint', () => {
+  test('highlights the free squares of the king as its hint', () => {
     const state = playAnswers(MATE_HUNT_EXAMPLE, ['h2e2']);
 
     expect(new Set(getPuzzleMarks(state).highlightedSquares)).toEqual(new Set(['d8', 'f8']));
@@ -112,7 +112,7 @@ describe('Check Stop', () => {
 });
 
 describe('Openings', () => {
-  test('puts to sleep only the unmoved pieces that have an open task', () => {
+  test('marks as sleeping only the unmoved pieces that have an open task', () => {
     const state = playAnswers(OPENING_EXAMPLE, ['g1f3']);
 
     expect(getPuzzleMarks(state).sleepingSquares).toEqual(['b1']);
@@ -148,28 +148,28 @@ describe('Openings', () => {
 });
 
 describe('Catch the King', () => {
-  test('draws fences only along the lines that bound the box', () => {
+  test('draws only the cutoff lines that bound the region', () => {
     const state = playAnswers(CATCH_KING_EXAMPLE);
 
-    expect(getPuzzleMarks(state).fences).toEqual([
+    expect(getPuzzleMarks(state).cutoffLines).toEqual([
       { from: 'a5', to: 'h5' },
       { from: 'b2', to: 'b8' },
     ]);
   });
 
-  test('draws the next fence as its hint', () => {
+  test('draws the next cutoff line as its hint', () => {
     const state = playAnswers(CATCH_KING_EXAMPLE, ['a5e5']);
 
-    expect(getPuzzleMarks(state).nextFenceSquares).toEqual(['c6', 'd6', 'f6', 'g6', 'h6']);
+    expect(getPuzzleMarks(state).nextCutoffSquares).toEqual(['c6', 'd6', 'f6', 'g6', 'h6']);
   });
 
-  test('cheers a move that shrinks the box', () => {
+  test('praises a move that shrinks the region', () => {
     const state = playAnswers(CATCH_KING_EXAMPLE, ['b2b6']);
 
     expect(state.cue.lineIds).toEqual(['catchKing.question.shrunk.1']);
   });
 
-  test('asks for the king when a smaller box would be stalemate', () => {
+  test('asks for the king when a smaller region would be stalemate', () => {
     const state = playAnswers({ ...CATCH_KING_EXAMPLE, fen: '7k/4Q3/8/8/8/8/8/K7 w - - 0 1' });
 
     expect(state.cue.lineIds).toEqual(['catchKing.question.bringKing']);
@@ -183,13 +183,13 @@ describe('Trick School', () => {
     expect(getPuzzleMarks(state).threatenedSquares).toEqual(['a8', 'e8']);
   });
 
-  test('hides the prize until it is captured', () => {
+  test('hides the gain until the capture', () => {
     const state = playAnswers(TRICK_EXAMPLE, ['d5c7']);
 
-    expect(getBanner(state)).toEqual({ kind: 'prize', prize: null });
+    expect(getBanner(state)).toEqual({ kind: 'gain', gain: null });
   });
 
-  test('names the value of the captured prize', () => {
+  test('names the value of the captured piece', () => {
     const state = playAnswers(TRICK_EXAMPLE, ['d5c7', 'c7a8']);
 
     expect(state.cue.lineIds[0]).toBe('puzzle.berries.5');
@@ -200,7 +200,7 @@ describe('Even Better', () => {
   test('shows the value of every piece that can be won as its hint', () => {
     const state = playAnswers(EVEN_BETTER_EXAMPLE, ['d5f4']);
 
-    expect(getPuzzleMarks(state).berryPiles).toEqual([
+    expect(getPuzzleMarks(state).valueMarks).toEqual([
       { square: 'b6', count: 5 },
       { square: 'f4', count: 1 },
     ]);
@@ -214,12 +214,12 @@ describe('Even Better', () => {
     expect(state).toMatchObject({ phase: 'awaitingRefutation', reply: 'g5f4' });
   });
 
-  test('compares the two prizes once it is solved', () => {
+  test('compares the two gains once it is solved', () => {
     const state = playAnswers(EVEN_BETTER_EXAMPLE, ['d5b6']);
 
     expect(getBanner(state)).toMatchObject({
-      baselinePrize: { netValue: 1 },
-      prize: { netValue: 5 },
+      baselineGain: { netValue: 1 },
+      gain: { netValue: 5 },
     });
   });
 });

@@ -32,19 +32,19 @@ const defense: TrickPuzzle = {
   targetSquares: ['h1', 'a1'],
 };
 
-test('continues after the fork until the prize is captured', () => {
+test('continues after the fork until the target is captured', () => {
   const result = checkTrickMove(fork, createPuzzlePosition(fork), 'd5e7');
 
   expect(result).toMatchObject({ status: 'correct', reply: 'g8f7' });
 });
 
-test('is solved by capturing the prize', () => {
+test('is solved by capturing the target', () => {
   const position = playPuzzleMoves(fork, ['d5e7']);
 
   expect(checkTrickMove(fork, position, 'e7c8').status).toBe('solved');
 });
 
-test('rejects a second move that leaves the prize', () => {
+test('rejects a second move that leaves the target', () => {
   const position = playPuzzleMoves(fork, ['d5e7']);
 
   expect(checkTrickMove(fork, position, 'e7f5')).toMatchObject({ reason: 'prizeNotCaptured' });

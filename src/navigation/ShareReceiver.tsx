@@ -23,7 +23,7 @@ const INTERRUPTIBLE_ROUTES: ReadonlySet<string> = new Set<keyof RouteParams>([
 
 /**
  * Stores each share and opens the gated Import screen at the next interruptible route. After a
- * cancelled gate, the share waits until a grown-up opens the hub.
+ * cancelled gate, the share waits until a parent opens the hub.
  */
 export function ShareReceiver(): null {
   const { subscribeToShares } = useServices();

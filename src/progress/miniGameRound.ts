@@ -46,7 +46,7 @@ export function chooseNextPuzzle(
   source: RoundSource,
   now: Date,
 ): PlayablePuzzle | null {
-  if (source.kind === 'myPuzzles') {
+  if (source.kind === 'review') {
     return listDuePuzzles(record.reviews, now).at(0) ?? null;
   }
   if (source.kind === 'practice') {
@@ -61,7 +61,7 @@ export function chooseNextPuzzle(
 
 export function createRound(record: PracticeRecord, source: RoundSource, now: Date): Round {
   const availableCount =
-    source.kind === 'myPuzzles' ? listDuePuzzles(record.reviews, now).length : Infinity;
+    source.kind === 'review' ? listDuePuzzles(record.reviews, now).length : Infinity;
   return { source, puzzleCount: Math.min(ROUND_PUZZLE_COUNT, availableCount), earnedStars: [] };
 }
 

@@ -12,7 +12,11 @@ export interface ProfileDraft extends Pick<
 }
 
 /** Both the first automatic level and the last land that is open from the start. */
-const HEAD_STARTS: Record<Experience, number> = { beginner: 1, knowsMoves: 2, playsTournaments: 4 };
+const STARTING_LEVELS: Record<Experience, number> = {
+  beginner: 1,
+  knowsMoves: 2,
+  playsTournaments: 4,
+};
 
 export function convertDraftToProfile(
   { experience, ...fields }: ProfileDraft,
@@ -22,8 +26,8 @@ export function convertDraftToProfile(
   return {
     ...fields,
     id,
-    level: fields.levelMode === 'auto' ? HEAD_STARTS[experience] : fields.level,
-    startingLand: HEAD_STARTS[experience],
+    level: fields.levelMode === 'auto' ? STARTING_LEVELS[experience] : fields.level,
+    startingLand: STARTING_LEVELS[experience],
     currentBigIdeaId: BIG_IDEA_IDS[0],
     createdAt: createdAt.toISOString(),
   };

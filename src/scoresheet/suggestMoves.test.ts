@@ -9,7 +9,7 @@ test('suggests the legal move that is spelled most like the cell', () => {
   expect(suggestSan(STANDARD_START_FEN, 'Nf8')[0]).toBe('Nf3');
 });
 
-test("ranks the recogniser's legal alternatives above similar spellings", () => {
+test("ranks the recognizer's legal alternatives above similar spellings", () => {
   expect(suggestSan(STANDARD_START_FEN, 'Nf8', ['Qh5', 'h3', 'Nc3'])).toEqual(['h3', 'Nc3', 'Nf3']);
 });
 

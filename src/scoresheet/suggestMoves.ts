@@ -19,7 +19,7 @@ function listSanBySimilarity(fen: string, moveText: string): string[] {
 }
 
 /**
- * Returns the likeliest legal moves for a cell: what its text can mean, then the recogniser's
+ * Returns the likeliest legal moves for a cell: what its text can mean, then the recognizer's
  * alternatives, then the moves that are spelled most like it.
  */
 export function suggestMoves(

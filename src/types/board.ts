@@ -20,7 +20,7 @@ export interface BoardMarks {
   lastMove?: SquarePair | null;
   /** The square of a king in check. */
   checkSquare?: Square | null;
-  /** Squares in the selection colour. */
+  /** Squares in the selection color. */
   highlightedSquares?: readonly Square[];
   /** The shaded, outlined region of a confined king. */
   regionSquares?: readonly Square[];
@@ -33,7 +33,7 @@ export interface BoardMarks {
   sleepingSquares?: readonly Square[];
   crossedSquares?: readonly Square[];
   starSquares?: readonly Square[];
-  berryPiles?: readonly { square: Square; count: number }[];
+  valueMarks?: readonly { square: Square; count: number }[];
   /** A hand that points at the square. */
   pointerSquare?: Square | null;
   arrows?: readonly BoardArrow[];

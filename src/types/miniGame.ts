@@ -3,7 +3,7 @@ import type { BoardMarks } from './board';
 import type { Color, Square, SquarePair, UciMove } from './chess';
 import type { CoachPose } from './coach';
 import type { Stop } from './game';
-import type { OpeningTask, Prize, Puzzle, PuzzlePosition } from './puzzle';
+import type { MoveGain, OpeningTask, Puzzle, PuzzlePosition } from './puzzle';
 
 /** A failed stop that returns in My Puzzles. */
 export interface ReviewPuzzle extends Pick<
@@ -23,8 +23,8 @@ export interface PuzzleMarks extends BoardMarks {
   /** Short arrows that start on `from` and point toward `to`. */
   rays?: readonly SquarePair[];
   /** Dotted lines from a piece to the far side of the last square that it guards. */
-  fences?: readonly SquarePair[];
-  nextFenceSquares?: readonly Square[];
+  cutoffLines?: readonly SquarePair[];
+  nextCutoffSquares?: readonly Square[];
   /** A dashed outline. */
   outlinedSquare?: Square;
   /** The badge of this task pulses in the banner. */
@@ -50,11 +50,11 @@ export interface TaskBadge {
   isDone: boolean;
 }
 
-/** The strip above the board. A null prize has not been won yet. */
+/** The strip above the board. A null gain has not been won yet. */
 export type BannerContent =
   | { kind: 'tasks'; color: Color; badges: readonly TaskBadge[] }
-  | { kind: 'comparison'; baselinePrize: Prize | null; prize: Prize | null }
-  | { kind: 'prize'; prize: Prize | null }
+  | { kind: 'comparison'; baselineGain: MoveGain | null; gain: MoveGain | null }
+  | { kind: 'gain'; gain: MoveGain | null }
   | { kind: 'kingSafety'; isSafe: boolean };
 
 /** Everything that distinguishes one mini game from another, apart from its answer checker. */

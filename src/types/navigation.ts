@@ -11,7 +11,7 @@ type ActivityRouteParams = {
   MiniGame:
     | { kind: 'node'; nodeId: string }
     | { kind: 'practice'; puzzleType: PuzzleType }
-    | { kind: 'myPuzzles' };
+    | { kind: 'review' };
 };
 
 /** The arguments of `navigate` or `replace` that open an activity. */

@@ -103,7 +103,7 @@ interface PuzzleTurn {
   reply: UciMove | null;
 }
 
-/** The position reached in a puzzle, as serialisable data. A miss leaves it unchanged. */
+/** The position reached in a puzzle, as serializable data. A miss leaves it unchanged. */
 export interface PuzzlePosition {
   fen: string;
   turns: readonly PuzzleTurn[];
@@ -141,7 +141,7 @@ export type MissReason =
   | 'noProgress'
   /** `trick`: the first move wins nothing. */
   | 'noTactic'
-  /** `trick` and `evenBetter`: the second move does not capture the prize. */
+  /** `trick` and `evenBetter`: the second move does not capture the target. */
   | 'prizeNotCaptured'
   /** `evenBetter`: the move is `baselineMove`. */
   | 'sameAsBaseline'
@@ -167,4 +167,4 @@ export interface AcceptedAnswer {
 export type AnswerResult = AcceptedAnswer | MissedAnswer;
 
 /** What a move wins. `netValue` is in pawns after all recaptures, so an even exchange has 0. */
-export type Prize = { kind: 'mate' } | { kind: 'capture'; piece: PieceSymbol; netValue: number };
+export type MoveGain = { kind: 'mate' } | { kind: 'capture'; piece: PieceSymbol; netValue: number };

@@ -63,7 +63,7 @@ export const AVATAR_PALETTES: Record<AvatarColor, AvatarPalette> = {
   },
 };
 
-/** A backdrop that contrasts with each avatar colour. */
+/** A backdrop that contrasts with each avatar color. */
 export const AVATAR_BACKDROP_TONES: Record<AvatarColor, Tone> = {
   orange: 'yellow',
   pink: 'teal',

@@ -1,7 +1,7 @@
 import { useColorScheme } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type ColorName, type ColorPalette } from './colors';
 
-/** The colours of a raised surface: its face, its bottom edge and what is drawn on it. */
+/** The colors of a raised surface: its face, its bottom edge and what is drawn on it. */
 export const TONES = {
   surface: { face: 'surface', edge: 'surfaceEdge', content: 'textPrimary' },
   inset: { face: 'surfaceInset', edge: 'surfaceInsetEdge', content: 'textPrimary' },

@@ -14,7 +14,7 @@ import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { getMaterialGain } from '../../../src/engine/staticExchange';
-import { findCheapestMove } from '../../../src/engine/tactics';
+import { findLowestCostMove } from '../../../src/engine/tactics';
 import type { UciMove } from '../../../src/types/chess';
 import { gainsAtLeast, measureBestGain, SHALLOW_DEPTH } from './materialSearch';
 import {
@@ -39,7 +39,7 @@ interface Combination {
   lines: UciMove[][];
 }
 
-function isSeriousAttack(position: Position, attack: EncodedMove): boolean {
+function threatensMaterial(position: Position, attack: EncodedMove): boolean {
   const targetType = getCapturedType(attack);
   return (
     EXCHANGE_VALUES_CP[targetType] > EXCHANGE_VALUES_CP[getMovedType(attack)] ||
@@ -61,7 +61,7 @@ function classifyLineTactic(position: Position, attack: EncodedMove): Tactic | n
 function classifyTactic(position: Position, move: EncodedMove): Tactic | null {
   const newAttacks = listNewAttacks(position, move);
   return inspectAfterMoves(position, [move], (): Tactic | null => {
-    const attacks = newAttacks.filter((attack) => isSeriousAttack(position, attack));
+    const attacks = newAttacks.filter((attack) => threatensMaterial(position, attack));
     const isDirect = attacks.every((attack) => getOrigin(attack) === getDestination(move));
     const targetSquares = [...new Set(attacks.map(getDestination))];
     if (targetSquares.length > 1) {
@@ -73,7 +73,7 @@ function classifyTactic(position: Position, move: EncodedMove): Tactic | null {
 
 /** Among equally good defenses, prefers an escape by the most valuable target, and avoids captures. */
 function chooseDefense(position: Position, targetSquares: readonly number[]): EncodedMove | null {
-  return findCheapestMove(generateLegalMoves(position), (reply) => {
+  return findLowestCostMove(generateLegalMoves(position), (reply) => {
     const lossCp = inspectAfterMoves(position, [reply], () => measureBestGain(position, 1));
     const isEscape = targetSquares.includes(getOrigin(reply)) && !isCapture(reply);
     const preference = isEscape ? getMovedType(reply) : -getCapturedType(reply);
@@ -82,7 +82,7 @@ function chooseDefense(position: Position, targetSquares: readonly number[]): En
 }
 
 /** Returns no moves unless each capture that gains `minGainCp` does so by a plain exchange. */
-function listCollectingCaptures(position: Position, minGainCp: number): EncodedMove[] {
+function listFollowUpCaptures(position: Position, minGainCp: number): EncodedMove[] {
   const plainCaptures = listWinningCaptures(position)
     .filter(({ gainCp }) => gainCp >= minGainCp)
     .map(({ move }) => move);
@@ -109,7 +109,7 @@ function buildCombination(
     return null;
   }
   const captures = inspectAfterMoves(position, [move, reply], () =>
-    listCollectingCaptures(position, minGainCp),
+    listFollowUpCaptures(position, minGainCp),
   );
   const hasSpecialMove = [reply, ...captures].some((other) => other & SPECIAL_MOVE_MASK);
   if (

@@ -27,7 +27,7 @@ export const MAX_OPENING_DROP_CP = 100;
 const MAX_REPLY_ATTEMPTS = 2;
 
 /** Tells whether the opponent would mate or win material if the side to move passed. */
-export function facesThreat(position: Position): boolean {
+export function isUnderThreat(position: Position): boolean {
   return (
     listThreats(position).length > 0 ||
     inspectAfterMoves(position, [NO_MOVE], () => measureBestGain(position, 1)) > 0
@@ -35,12 +35,12 @@ export function facesThreat(position: Position): boolean {
 }
 
 /** Returns the moves that perform one of `tasks` or meet a threat, whether or not they are sound. */
-export function listPurposefulMoves(
+export function listTaskAndDefenseMoves(
   position: Position,
   tasks: readonly OpeningTask[],
 ): EncodedMove[] {
   const fen = formatFen(position);
-  const isThreatened = facesThreat(position);
+  const isThreatened = isUnderThreat(position);
   return generateLegalMoves(position).filter(
     (move) =>
       removeCompletedTask(tasks, fen, convertToUci(move)).length < tasks.length ||
@@ -61,7 +61,7 @@ function isSuitableReply(position: Position, reply: EncodedMove, mustThreaten: b
     [reply],
     () =>
       !position.isInCheck() &&
-      (facesThreat(position) === mustThreaten || (isCapture(reply) && !mustThreaten)) &&
+      (isUnderThreat(position) === mustThreaten || (isCapture(reply) && !mustThreaten)) &&
       measureBestGain(position, SHALLOW_DEPTH) === 0,
   );
 }
@@ -108,7 +108,7 @@ export async function listOpeningLines(
   tasks: readonly OpeningTask[],
   isFirstReplyThreat: boolean,
 ): Promise<UciMove[][]> {
-  const candidates = listPurposefulMoves(position, tasks);
+  const candidates = listTaskAndDefenseMoves(position, tasks);
   const soundMoves = await listSoundMoves(position, candidates, MAX_OPENING_DROP_CP);
   // A sound gambit would have to be accepted, which would praise a child for ignoring a threat.
   // Black may play one, because chasing the early queen is worth a pawn.

@@ -79,16 +79,16 @@ function findDistractorSquare(position: Position, attacks: readonly EncodedMove[
 }
 
 /** Returns no threats when a check, a mate or a capture would draw the child's attention. */
-function listUndisturbedThreats(position: Position): EncodedMove[] {
+function listQuietPositionThreats(position: Position): EncodedMove[] {
   const threats = listThreats(position);
-  const isUndisturbed =
+  const isQuietPosition =
     threats.length > 0 &&
     threats.every((threat) => getCapturedType(threat) !== PAWN) &&
     !position.isInCheck() &&
     !involvesSpecialMove(position) &&
     listWinningCaptures(position).length === 0 &&
     findMatingMove(position) === null;
-  return isUndisturbed ? threats : [];
+  return isQuietPosition ? threats : [];
 }
 
 function composeFromMove(
@@ -96,7 +96,7 @@ function composeFromMove(
   move: EncodedMove,
   pattern: AttackPattern,
 ): PuzzleDraft | null {
-  const threats = inspectAfterMoves(position, [move], listUndisturbedThreats);
+  const threats = inspectAfterMoves(position, [move], listQuietPositionThreats);
   if (threats.length === 0) {
     return null;
   }

@@ -9,7 +9,7 @@ import { generateLegalTacticalMoves } from '../../../src/engine/legalMoves';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { evaluateExchange, getMaterialGain } from '../../../src/engine/staticExchange';
-import { findCheapestMove, findMatingMove, findWinningReply } from '../../../src/engine/tactics';
+import { findLowestCostMove, findMatingMove, findWinningReply } from '../../../src/engine/tactics';
 import type { UciMove } from '../../../src/types/chess';
 import type { EvenBetterPuzzle } from '../../../src/types/puzzle';
 import { listCombinations } from '../analysis/combinations';
@@ -35,16 +35,16 @@ function findBestExchange(
   position: Position,
   captures: readonly EncodedMove[],
 ): EncodedMove | null {
-  return findCheapestMove(captures, (move) => -evaluateExchange(position, move));
+  return findLowestCostMove(captures, (move) => -evaluateExchange(position, move));
 }
 
 /** Returns the capture of the most valuable piece that is not among `answers`. */
-function findGreediestCapture(
+function findMostValuableCapture(
   position: Position,
   answers: readonly EncodedMove[],
 ): EncodedMove | null {
   const captures = generateLegalTacticalMoves(position).filter((move) => !answers.includes(move));
-  return findCheapestMove(captures, (move) => -getCapturedType(move));
+  return findLowestCostMove(captures, (move) => -getCapturedType(move));
 }
 
 function composeComparison(position: Position, comparison: Comparison): PuzzleDraft | null {
@@ -55,7 +55,7 @@ function composeComparison(position: Position, comparison: Comparison): PuzzleDr
     lines = answers.map((move) => [convertToUci(move)]),
   } = comparison;
   const baselineGainCp = evaluateExchange(position, baselineMove);
-  // A capture must keep the whole prize that the child is shown.
+  // A capture must keep the whole gain that the child is shown.
   const minAcceptedGainCp =
     motif === 'capture'
       ? evaluateExchange(position, answers[0])
@@ -76,7 +76,7 @@ function composeComparison(position: Position, comparison: Comparison): PuzzleDr
   return {
     type: 'evenBetter',
     ...createAnswerFields(position, lines),
-    distractorMove: convertToUci(findGreediestCapture(position, answers) ?? baselineMove),
+    distractorMove: convertToUci(findMostValuableCapture(position, answers) ?? baselineMove),
     motif,
     baselineMove: convertToUci(baselineMove),
   };
@@ -120,10 +120,12 @@ export function composeBiggerCapture(position: Position): PuzzleDraft | null {
   if (!comparison || evaluateExchange(position, comparison.baselineMove) <= 0) {
     return null;
   }
-  const greediestCapture = findGreediestCapture(position, comparison.answers);
+  const mostValuableCapture = findMostValuableCapture(position, comparison.answers);
   const isMatch =
-    greediestCapture !== null &&
-    comparison.answers.every((move) => getMaterialGain(move) < getMaterialGain(greediestCapture));
+    mostValuableCapture !== null &&
+    comparison.answers.every(
+      (move) => getMaterialGain(move) < getMaterialGain(mostValuableCapture),
+    );
   return isMatch ? composeComparison(position, comparison) : null;
 }
 

@@ -17,7 +17,7 @@ import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
 import { getMaterialGain } from '../../../src/engine/staticExchange';
-import { findCheapestMove, forcesMateInTwo, isCheckingMove } from '../../../src/engine/tactics';
+import { findLowestCostMove, forcesMateInTwo, isCheckingMove } from '../../../src/engine/tactics';
 import type { UciMove } from '../../../src/types/chess';
 import { listMatingMoves } from '../analysis/threats';
 import { createAnswerFields } from '../answerLines';
@@ -56,16 +56,21 @@ function findFailingCheck(position: Position, answers: readonly EncodedMove[]): 
   const failingChecks = generateLegalMoves(position).filter(
     (move) => !answers.includes(move) && isCheckingMove(position, move),
   );
-  return findCheapestMove(failingChecks, (move) => -getMaterialGain(move));
+  return findLowestCostMove(failingChecks, (move) => -getMaterialGain(move));
 }
 
 /** Returns the move that takes the mating piece closest to the king without mating. */
-function findNearMiss(position: Position, mates: readonly EncodedMove[]): EncodedMove | null {
+function findClosestNonMatingMove(
+  position: Position,
+  mates: readonly EncodedMove[],
+): EncodedMove | null {
   const { kingSquare } = position.board.sides[BLACK];
   const otherMoves = generateLegalMoves(position).filter(
     (move) => !mates.includes(move) && getOrigin(move) === getOrigin(mates[0]),
   );
-  return findCheapestMove(otherMoves, (move) => getKingDistance(getDestination(move), kingSquare));
+  return findLowestCostMove(otherMoves, (move) =>
+    getKingDistance(getDestination(move), kingSquare),
+  );
 }
 
 export function composeMateInOne(position: Position, pattern: MatePattern): PuzzleDraft | null {
@@ -75,7 +80,7 @@ export function composeMateInOne(position: Position, pattern: MatePattern): Puzz
   }
   const distractorMove =
     findFailingCheck(position, mates) ??
-    (pattern === 'edge' ? findNearMiss(position, mates) : null);
+    (pattern === 'edge' ? findClosestNonMatingMove(position, mates) : null);
   if (distractorMove === null) {
     return null;
   }

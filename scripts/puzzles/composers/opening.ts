@@ -8,7 +8,7 @@ import { countTask, listUndevelopedPieces } from '../../../src/games/opening';
 import type { UciMove } from '../../../src/types/chess';
 import type { OpeningTask } from '../../../src/types/puzzle';
 import { measureBestGain, SHALLOW_DEPTH } from '../analysis/materialSearch';
-import { facesThreat, listOpeningLines, listPurposefulMoves } from '../analysis/openingTree';
+import { isUnderThreat, listOpeningLines, listTaskAndDefenseMoves } from '../analysis/openingTree';
 import { sortByActivity } from '../analysis/soundMoves';
 import { createAnswerFields } from '../answerLines';
 import type { PuzzleDraft } from '../PuzzleGroup';
@@ -49,7 +49,7 @@ function findDistractorMove(
 ): UciMove {
   const moves = sortByActivity(generateLegalMoves(position));
   const candidates = [
-    ...sortByBookFrequency(position, listPurposefulMoves(position, tasks)),
+    ...sortByBookFrequency(position, listTaskAndDefenseMoves(position, tasks)),
     ...moves.filter((move) => findWinningReply(position, move) !== null),
     ...moves,
   ];
@@ -66,7 +66,7 @@ export async function composeOpening(
     !tasks ||
     (position.sideToMove === BLACK && !isWhiteQueenDeveloped(position)) ||
     measureMaterialBalance(position) !== 0 ||
-    facesThreat(position) !== (options.threat === 'atStart') ||
+    isUnderThreat(position) !== (options.threat === 'atStart') ||
     measureBestGain(position, SHALLOW_DEPTH) !== 0
   ) {
     return null;

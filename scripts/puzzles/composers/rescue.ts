@@ -14,7 +14,7 @@ import { generateLegalMoves } from '../../../src/engine/legalMoves';
 import { inspectAfterMoves } from '../../../src/engine/moveSequences';
 import { convertToUci, getSquareName } from '../../../src/engine/notation';
 import type { Position } from '../../../src/engine/Position';
-import { allowsMateInOne, findCheapestMove, findWinningReply } from '../../../src/engine/tactics';
+import { allowsMateInOne, findLowestCostMove, findWinningReply } from '../../../src/engine/tactics';
 import type { RescuePuzzle } from '../../../src/types/puzzle';
 import {
   CONFIRMATION_DEPTH,
@@ -72,13 +72,13 @@ function classifyRescue(
 }
 
 /** Short moves toward the center are the ones that a child tries first. */
-function measureMoveObscurity(move: EncodedMove): number {
+function estimateMoveDifficulty(move: EncodedMove): number {
   const destination = getDestination(move);
   return getKingDistance(getOrigin(move), destination) + getCenterDistance(destination);
 }
 
 /** A child who can easily run away never looks for a capture, a guard or a block. */
-function callsForMotif(
+function requiresMotif(
   savingMotifs: readonly (RescueMotif | null)[],
   motif: RescueMotif,
   target: RescueOptions['target'],
@@ -106,19 +106,19 @@ export function composeRescue(
   const moves = generateLegalMoves(position);
   const savingMoves = moves.filter((move) => findWinningReply(position, move) === null);
   const motifs = savingMoves.map(getMotif);
-  const mainMove = findCheapestMove(
+  const mainMove = findLowestCostMove(
     savingMoves.filter((move) => getMotif(move) === motif),
-    measureMoveObscurity,
+    estimateMoveDifficulty,
   );
-  // A king cannot step onto an attacked square, so his trap is any evasion that loses material.
-  const trapMove = findCheapestMove(
+  // A king cannot step onto an attacked square, so his distractor is any evasion that loses material.
+  const distractorMove = findLowestCostMove(
     moves.filter(
       (move) =>
         !savingMoves.includes(move) && (target === 'king' || getOrigin(move) === targetSquare),
     ),
-    measureMoveObscurity,
+    estimateMoveDifficulty,
   );
-  if (mainMove === null || trapMove === null || !callsForMotif(motifs, motif, target)) {
+  if (mainMove === null || distractorMove === null || !requiresMotif(motifs, motif, target)) {
     return null;
   }
 
@@ -142,7 +142,7 @@ export function composeRescue(
       position,
       [mainMove, ...savingMoves].map((move) => [convertToUci(move)]),
     ),
-    distractorMove: convertToUci(trapMove),
+    distractorMove: convertToUci(distractorMove),
     motif,
     answerSquares: [getSquareName(targetSquare)],
     attacks: attacks.map(getSquarePair),

@@ -7,7 +7,7 @@ import type { Position } from '../../../src/engine/Position';
 import { getMaterialGain } from '../../../src/engine/staticExchange';
 import {
   allowsMateInOne,
-  findCheapestMove,
+  findLowestCostMove,
   findWinningReply,
   isCheckingMove,
 } from '../../../src/engine/tactics';
@@ -100,7 +100,7 @@ export function composeTactic(position: Position, motif: TacticMotif): PuzzleDra
   const forcingMoves = generateLegalMoves(position).filter(
     (move) => !answers.includes(move) && (isCapture(move) || isCheckingMove(position, move)),
   );
-  const distractorMove = findCheapestMove(forcingMoves, (move) => -getMaterialGain(move));
+  const distractorMove = findLowestCostMove(forcingMoves, (move) => -getMaterialGain(move));
   const bounds = { minAcceptedGainCp: DECISIVE_GAIN_CP, maxRejectedGainCp: PAWN_CP };
   if (distractorMove === null || !isUnambiguous(position, answers, bounds)) {
     return null;

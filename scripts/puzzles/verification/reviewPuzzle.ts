@@ -9,7 +9,7 @@ import { countPliesToMate } from '../../../src/engine/scores';
 import { removeCompletedTask } from '../../../src/games/opening';
 import type { UciMove } from '../../../src/types/chess';
 import type { OpeningTask } from '../../../src/types/puzzle';
-import { listPurposefulMoves, MAX_OPENING_DROP_CP } from '../analysis/openingTree';
+import { listTaskAndDefenseMoves, MAX_OPENING_DROP_CP } from '../analysis/openingTree';
 import { excludeBlunders } from '../analysis/soundMoves';
 import { listMateDefenses } from '../analysis/threats';
 import { listDecisionPoints, type DecisionPoint } from '../answerLines';
@@ -125,7 +125,7 @@ async function reviewPoint(
     return reviewCandidates(
       stockfish,
       point,
-      listPurposefulMoves(position, tasks),
+      listTaskAndDefenseMoves(position, tasks),
       MAX_OPENING_DROP_CP,
     );
   }

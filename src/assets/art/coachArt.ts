@@ -34,7 +34,7 @@ import MouthStop from './coach/body/mouth-stop.svg';
 import MouthTalking from './coach/body/mouth-talking.svg';
 import MouthThinking from './coach/body/mouth-thinking.svg';
 
-/** `coach/body/.svgrrc` binds the colours of these layers to the `palette` prop. */
+/** `coach/body/.svgrrc` binds the colors of these layers to the `palette` prop. */
 type BodyLayer = ComponentType<SvgProps & { palette: AvatarPalette }>;
 
 interface PoseArt {

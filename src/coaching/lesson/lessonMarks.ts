@@ -102,10 +102,10 @@ function getQuestionMarks(state: LessonState): LessonMarks {
 
 function getValueMarks(state: LessonState): LessonMarks {
   const { fen, valueSquares = [] } = getCurrentStep(state);
-  const berryPiles = [...parsePlacement(fen)]
+  const valueMarks = [...parsePlacement(fen)]
     .filter(([square]) => valueSquares.includes(square))
     .map(([square, piece]) => ({ square, count: MATERIAL_VALUES[piece.type] }));
-  return state.position.fen === fen ? { berryPiles } : {};
+  return state.position.fen === fen ? { valueMarks } : {};
 }
 
 export function getLessonMarks(state: LessonState): LessonMarks {

@@ -7,7 +7,7 @@ import type { GameOutcome, LiveGame, PlayedMove } from '../../types/liveGame';
 type GamePosition = Pick<LiveGame, 'fen' | 'moves' | 'winCondition'>;
 
 /** 80 moves by each side. */
-const MAX_PLY_COUNT = 160;
+const MOVE_CAP_PLY_COUNT = 160;
 
 export function listCapturedPieces(
   moves: readonly PlayedMove[],
@@ -79,6 +79,6 @@ function findWinConditionOutcome(position: GamePosition): GameOutcome | null {
 /** Called after each move; returns null while the game goes on. Repetition and the fifty-move rule end nothing. */
 export function findGameOutcome(position: GamePosition): GameOutcome | null {
   const moveCapOutcome: GameOutcome | null =
-    position.moves.length >= MAX_PLY_COUNT ? { result: 'draw', ending: 'moveCap' } : null;
+    position.moves.length >= MOVE_CAP_PLY_COUNT ? { result: 'draw', ending: 'moveCap' } : null;
   return findWinConditionOutcome(position) ?? moveCapOutcome;
 }

@@ -19,7 +19,7 @@ const FIRST_SHORT_STOP_NUMBER = 4;
 /** On other turns the coach stays quiet, so that the child can think. */
 const PROMPT_INTERVAL_MOVE_COUNT = 3;
 
-const QUIET_CUE: LiveGameCue = { lines: [], promptLines: ['game.opponentTurn'] };
+const SILENT_CUE: LiveGameCue = { lines: [], promptLines: ['game.opponentTurn'] };
 
 function usesShortLines(game: LiveGame): boolean {
   return game.stops.length >= FIRST_SHORT_STOP_NUMBER;
@@ -89,7 +89,7 @@ function listPraiseLines({ moves, stops }: LiveGame): SpeechLineId[] {
 
 function getOpponentTurnCue(game: LiveGame): LiveGameCue {
   const lines = [...listRuleLines(game), ...listPraiseLines(game)];
-  return lines.length > 0 ? { lines, pose: 'cheering' } : QUIET_CUE;
+  return lines.length > 0 ? { lines, pose: 'cheering' } : SILENT_CUE;
 }
 
 function getEndingLineId(outcome: GameOutcome): SpeechLineId {
@@ -110,7 +110,7 @@ export function getLiveGameCue(game: LiveGame): LiveGameCue {
       return game.moves.length === 0 ? getOpeningCue(game) : getChildTurnCue(game);
     }
     case 'analyzingMove':
-      return QUIET_CUE;
+      return SILENT_CUE;
     case 'awaitingThreatTap':
       return getQuestionCue(game, stops[stops.length - 1], turn.lastWrongTap);
     case 'showingThreat':

@@ -37,7 +37,7 @@ function updateStop(game: LiveGame, stop: Stop, changes: Partial<Stop>): LiveGam
   };
 }
 
-/** A recapture only completes a trade, so its prize is not free. */
+/** A recapture only completes a trade, so it wins no material. */
 function isRecapture({ moves }: LiveGame, move: UciMove): boolean {
   const lastMove = moves.at(-1);
   return lastMove?.captured ? parseUciMove(lastMove.uci).to === parseUciMove(move).to : false;

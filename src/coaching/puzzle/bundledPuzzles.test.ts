@@ -1,13 +1,13 @@
-import { getPrizeValue } from '../../../dev/testing/getGainValue';
+import { getGainValue } from '../../../dev/testing/getGainValue';
 import { getIncorrectAnswer, playAnswers, solvePuzzle } from '../../../dev/testing/solvePuzzle';
 import { PUZZLES } from '../../curriculum/puzzles';
-import { calculatePrize } from '../../games/answers/calculateMoveGain';
-import { calculateWonPrize } from '../../games/presenters/prizes';
+import { calculateMoveGain } from '../../games/answers/calculateMoveGain';
+import { calculateSolutionGain } from '../../games/presenters/solutionGain';
 import { PUZZLE_TYPES } from '../../types/curriculum';
 import type { Puzzle } from '../../types/puzzle';
 
-function calculateWonValue(puzzle: Puzzle) {
-  return getPrizeValue(calculateWonPrize(solvePuzzle(playAnswers(puzzle)).position));
+function calculateSolutionValue(puzzle: Puzzle) {
+  return getGainValue(calculateSolutionGain(solvePuzzle(playAnswers(puzzle)).position));
 }
 
 test.each(PUZZLE_TYPES)(
@@ -24,21 +24,22 @@ test.each(PUZZLE_TYPES)(
   },
 );
 
-test('shows a larger prize than the baseline in every Even Better puzzle', () => {
+test('shows a larger gain than the baseline in every Even Better puzzle', () => {
   const puzzles = PUZZLES.filter((puzzle) => puzzle.type === 'evenBetter');
 
   const misleadingPuzzles = puzzles.filter(
     (puzzle) =>
-      calculateWonValue(puzzle) <= getPrizeValue(calculatePrize(puzzle.fen, puzzle.baselineMove)),
+      calculateSolutionValue(puzzle) <=
+      getGainValue(calculateMoveGain(puzzle.fen, puzzle.baselineMove)),
   );
 
   expect(misleadingPuzzles).toEqual([]);
 });
 
-test('ends every attacking trick with a prize', () => {
+test('ends every attacking trick with a material gain', () => {
   const puzzles = PUZZLES.filter((puzzle) => puzzle.type === 'trick' && puzzle.goal === 'attack');
 
-  const puzzlesWithoutPrize = puzzles.filter((puzzle) => calculateWonValue(puzzle) <= 0);
+  const puzzlesWithoutGain = puzzles.filter((puzzle) => calculateSolutionValue(puzzle) <= 0);
 
-  expect(puzzlesWithoutPrize).toEqual([]);
+  expect(puzzlesWithoutGain).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import type { Engine } from '../../engine/Engine';
 import { acceptMove, createMiss } from '../../games/answers/answerResults';
-import { calculatePrize } from '../../games/answers/calculateMoveGain';
+import { calculateMoveGain } from '../../games/answers/calculateMoveGain';
 import { createPuzzlePosition } from '../../games/puzzleRules';
 import type { UciMove } from '../../types/chess';
 import type { StopKind } from '../../types/game';
@@ -37,7 +37,7 @@ export async function checkReviewMove(
     return createMiss('sameAsBaseline');
   }
   // The risk rule passes a move that merely postpones the capture.
-  if (kind === 'missedCapture' && calculatePrize(fen, move) === null) {
+  if (kind === 'missedCapture' && calculateMoveGain(fen, move) === null) {
     return createMiss('prizeNotCaptured');
   }
   return acceptMove(createPuzzlePosition(puzzle), move, null);

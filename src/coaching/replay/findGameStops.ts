@@ -10,7 +10,7 @@ import type { MoveFacts } from './moveFacts';
 export interface AnalysisOptions {
   engine: Engine;
   currentBigIdeaId: BigIdeaId;
-  createId: () => string;
+  createUuid: () => string;
   /** Receives the finished fraction of the analysis, from 0 to 1. */
   onProgress: (fraction: number) => void;
   signal?: AbortSignal;
@@ -19,7 +19,7 @@ export interface AnalysisOptions {
 /** One more than a replay shows, which leaves the language model a choice. */
 const MAX_STOP_COUNT = 4;
 const MAX_CONFIRMATION_COUNT = 6;
-const SCREENING_PROGRESS_SHARE = 0.4;
+const SCREENING_PROGRESS_FRACTION = 0.4;
 
 const UNTRIED_OUTCOME = {
   childFirstTapCorrect: false,
@@ -32,7 +32,7 @@ async function assessPly(
   game: Game,
   moves: readonly MoveFacts[],
   ply: number,
-  { engine, currentBigIdeaId, createId, signal }: AnalysisOptions,
+  { engine, currentBigIdeaId, createUuid, signal }: AnalysisOptions,
 ): Promise<Stop | null> {
   const { fenBefore: fen, uci: move } = moves[ply - 1];
   const risk = await assessMoveRisk(engine, fen, move, { signal });
@@ -43,7 +43,7 @@ async function assessPly(
   return {
     ...risk,
     ...UNTRIED_OUTCOME,
-    id: createId(),
+    id: createUuid(),
     gameId: game.id,
     ply,
     fen,
@@ -54,7 +54,7 @@ async function assessPly(
 }
 
 /** Between beginners, a danger or a chance often goes unnoticed for several moves. */
-function isSameOversight(stop: Stop, previousStop: Stop | null): boolean {
+function isRepeatedMistake(stop: Stop, previousStop: Stop | null): boolean {
   return (
     stop.bestMove === previousStop?.bestMove ||
     (stop.kind === previousStop?.kind && stop.answerSquares[0] === previousStop.answerSquares[0])
@@ -71,7 +71,7 @@ export async function assessEveryMove(
   let previousStop: Stop | null = null;
   for (let ply = game.childColor === 'w' ? 1 : 2; ply <= moves.length; ply += 2) {
     const stop = await assessPly(game, moves, ply, options);
-    if (stop && !isSameOversight(stop, previousStop)) {
+    if (stop && !isRepeatedMistake(stop, previousStop)) {
       stops.push(stop);
     }
     previousStop = stop;
@@ -93,7 +93,7 @@ export async function findGameStops(
   const screenedStops = await assessEveryMove(game, moves, {
     ...options,
     engine: createScreeningEngine(engine),
-    onProgress: (fraction) => onProgress(fraction * SCREENING_PROGRESS_SHARE),
+    onProgress: (fraction) => onProgress(fraction * SCREENING_PROGRESS_FRACTION),
   });
   const candidates = sortByFixedRanking(screenedStops, currentBigIdeaId).slice(
     0,
@@ -107,7 +107,7 @@ export async function findGameStops(
       stops.push(stop);
     }
     const confirmedFraction = (index + 1) / candidates.length;
-    onProgress(SCREENING_PROGRESS_SHARE + (1 - SCREENING_PROGRESS_SHARE) * confirmedFraction);
+    onProgress(SCREENING_PROGRESS_FRACTION + (1 - SCREENING_PROGRESS_FRACTION) * confirmedFraction);
   }
   return stops.sort((first, second) => first.ply - second.ply);
 }

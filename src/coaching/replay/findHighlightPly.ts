@@ -3,12 +3,12 @@ import type { Engine } from '../../engine/Engine';
 import type { Color } from '../../types/chess';
 import { createScreeningEngine } from './createScreeningEngine';
 import { isNearlyBestMove } from './gradeTry';
-import { classifyMove, type MoveFacts, type MoveMerit } from './moveFacts';
+import { classifyMove, type MoveEffect, type MoveFacts } from './moveFacts';
 
 const MAX_CONFIRMATION_COUNT = 3;
 
 /** In pawns, so that they can be added to the material that a move wins. */
-const MERIT_SCORES: Record<MoveMerit, number> = {
+const EFFECT_SCORES: Record<MoveEffect, number> = {
   checkmate: 100,
   promotion: 8,
   castling: 3,
@@ -24,7 +24,7 @@ function scoreMove(move: MoveFacts, previousMove: MoveFacts | undefined): number
   const lostPiece = previousMove?.to === move.to ? previousMove.captured : null;
   const cost = sumMaterialValues(lostPiece ? [lostPiece] : move.endangeredPieces.slice(0, 1));
   const gain = move.captured ? sumMaterialValues([move.captured]) : 0;
-  return MERIT_SCORES[classifyMove(move)] + gain - cost;
+  return EFFECT_SCORES[classifyMove(move)] + gain - cost;
 }
 
 /** Returns the 1-based ply of the child's most notable move that the engine approves, if any. */

@@ -22,7 +22,7 @@ export interface MoveFacts extends AppliedMove {
   attackedPieces: PieceSymbol[];
 }
 
-export type MoveMerit =
+export type MoveEffect =
   | 'checkmate'
   | 'promotion'
   | 'capture'
@@ -71,8 +71,8 @@ export function deriveMoveFacts(fen: string, uciMove: UciMove): MoveFacts {
 }
 
 /** Returns the most notable thing that a good move does. */
-export function classifyMove(facts: MoveFacts): MoveMerit {
-  const merits: [MoveMerit, boolean][] = [
+export function classifyMove(facts: MoveFacts): MoveEffect {
+  const effects: [MoveEffect, boolean][] = [
     ['checkmate', facts.statusAfter === 'checkmate'],
     ['promotion', facts.promotion !== null],
     ['capture', facts.captured !== null],
@@ -81,5 +81,5 @@ export function classifyMove(facts: MoveFacts): MoveMerit {
     ['check', facts.statusAfter === 'check'],
     ['attack', facts.attackedPieces.length > 0],
   ];
-  return merits.find(([, applies]) => applies)?.[0] ?? 'quiet';
+  return effects.find(([, applies]) => applies)?.[0] ?? 'quiet';
 }

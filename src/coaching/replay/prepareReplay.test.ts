@@ -11,7 +11,7 @@ function prepareOffline(record: GameRecord, options: Partial<AnalysisOptions> = 
   return prepareReplay(record, {
     engine,
     currentBigIdeaId: 'hangingPiece',
-    createId: randomUUID,
+    createUuid: randomUUID,
     rankMistakes: async () => [],
     onProgress: jest.fn(),
     ...options,

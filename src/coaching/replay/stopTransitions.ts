@@ -40,9 +40,9 @@ export function announceReveal(
 /** Never waits for a generated line: one that is not ready is replaced by the fixed lines. */
 export function explainBestMove(state: ReplayProgress, stop: Stop): ReplayState {
   const generatedLine = state.generatedLines[stop.id];
-  const merit = classifyMove(deriveMoveFacts(stop.fen, stop.bestMove));
+  const effect = classifyMove(deriveMoveFacts(stop.fen, stop.bestMove));
   const fixedLineIds = [
-    `replay.explanation.${merit}`,
+    `replay.explanation.${effect}`,
     'replay.remember',
     getBigIdea(stop.bigIdeaId).promptLineId,
   ] as const;

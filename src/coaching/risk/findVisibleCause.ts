@@ -17,7 +17,7 @@ import { measureAvoidableLoss, measureMaterialLoss } from './variations';
 const MATING_SACRIFICE_PLY_COUNT = 5;
 
 /** The second way for a move to be risky: the reply wins a piece that another move would have kept. */
-function givesPieceAway(analysis: MoveAnalysis): boolean {
+function hasAvoidablePieceLoss(analysis: MoveAnalysis): boolean {
   const { positionAfter, move, replyVariation, bestScoreCp, moveScoreCp, scoreDropCp } = analysis;
   const exchangeLossCp = evaluateExchange(positionAfter, replyVariation[0]) - getMaterialGain(move);
   if (exchangeLossCp < SIGNIFICANT_MATERIAL_CP) {
@@ -39,7 +39,7 @@ export function findVisibleCause(analysis: MoveAnalysis): VisibleCause | null {
   if (analysis.replyVariation.length === 0) {
     return isLargeDrop ? findStalemate(analysis) : null;
   }
-  if (!isLargeDrop && !givesPieceAway(analysis)) {
+  if (!isLargeDrop && !hasAvoidablePieceLoss(analysis)) {
     // A slower mate is no drop, unless it passes over a mate in one.
     return findMissedMate(analysis);
   }

@@ -100,7 +100,7 @@ type PieceImageProps = Pick<BoardPieceProps, 'color' | 'type' | 'isThreatened' |
   size: number;
 };
 
-/** Memoised apart from `BoardPiece`, so that sliding a piece does not render its paths again. */
+/** Memoized apart from `BoardPiece`, so that sliding a piece does not render its paths again. */
 const PieceImage = memo(function PieceImage({
   color,
   type,

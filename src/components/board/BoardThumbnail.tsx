@@ -24,7 +24,7 @@ interface BoardThumbnailProps {
 
 const FRAME_WIDTH = 4;
 
-/** Merges the squares of each colour into one SVG path. */
+/** Merges the squares of each color into one SVG path. */
 function traceSquares(geometry: BoardGeometry, marks: BoardMarks): Map<ColorName, string> {
   const size = geometry.squareSize;
   const pathDataByColor = new Map<ColorName, string>();

@@ -10,9 +10,9 @@ import { Glyph } from '../../ui/components/Glyph';
 import { useColors } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
 import { ArrowShape } from './ArrowShape';
-import { BerryPile } from './BerryPile';
 import { BoardCanvas } from './BoardCanvas';
 import { BoardGeometryContext } from './boardGeometry';
+import { MaterialValueIcons } from './MaterialValueIcons';
 import { SquareOverlay } from './SquareOverlay';
 
 interface MarksAbovePiecesProps {
@@ -21,7 +21,7 @@ interface MarksAbovePiecesProps {
 
 const RING_RATIO = 1.32;
 const CROSS_RATIO = 0.7;
-const BERRY_RATIO = 0.4;
+const VALUE_ICON_RATIO = 0.4;
 
 export function MarksAbovePieces({ marks }: MarksAbovePiecesProps): ReactElement {
   const { t } = useTranslation();
@@ -61,10 +61,10 @@ export function MarksAbovePieces({ marks }: MarksAbovePiecesProps): ReactElement
           />
         </Fragment>
       ))}
-      {marks.berryPiles?.map(({ square, count }) => (
+      {marks.valueMarks?.map(({ square, count }) => (
         <SquareOverlay key={square} square={square}>
-          <View style={styles.berries}>
-            <BerryPile count={count} berrySize={geometry.squareSize * BERRY_RATIO} />
+          <View style={styles.valueMark}>
+            <MaterialValueIcons count={count} iconSize={geometry.squareSize * VALUE_ICON_RATIO} />
           </View>
         </SquareOverlay>
       ))}
@@ -114,7 +114,7 @@ function MovePreviewMark({ from, to, piece, tone }: MovePreview): ReactElement {
 const styles = StyleSheet.create({
   ringContour: { borderWidth: 2, borderRadius: RADIUS.pill },
   ring: { flex: 1, borderWidth: 4, borderRadius: RADIUS.pill },
-  berries: { position: 'absolute', bottom: '-8%' },
+  valueMark: { position: 'absolute', bottom: '-8%' },
   pointer: { position: 'absolute', left: '28%', top: '48%' },
   previewBacking: { borderWidth: 2.5, borderStyle: 'dashed', borderRadius: 6, opacity: 0.9 },
 });

@@ -23,7 +23,7 @@ const SIDE_DIRECTIONS = [
   { x: -1, y: 0 },
 ];
 
-/** Returns SVG path data for each side of `square` whose neighbour is outside `region`. */
+/** Returns SVG path data for each side of `square` whose neighbor is outside `region`. */
 function traceOuterSides(
   square: Square,
   region: readonly Square[],

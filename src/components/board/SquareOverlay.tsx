@@ -10,7 +10,7 @@ interface SquareOverlayProps {
   children?: ReactNode;
 }
 
-/** Centres `children` on a square of the enclosing `Chessboard`. */
+/** Centers `children` on a square of the enclosing `Chessboard`. */
 export function SquareOverlay({ square, label, children }: SquareOverlayProps): ReactElement {
   const geometry = use(BoardGeometryContext);
   const { x, y } = getSquareOrigin(square, geometry);

@@ -13,7 +13,7 @@ interface ProfileCoachProps extends Omit<
   profile?: ChildProfile;
 }
 
-/** The coach in a child's colour and outfit. */
+/** The coach in a child's color and outfit. */
 export function ProfileCoach({ profile, ...characterProps }: ProfileCoachProps): ReactElement {
   const { id, avatarColor } = useAppSelector((state) => profile ?? selectActiveProfile(state));
   const outfit = useAppSelector((state) => selectOutfit(state, id));

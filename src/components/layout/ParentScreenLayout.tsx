@@ -12,12 +12,12 @@ interface ParentScreenLayoutProps {
   onBack?: () => void;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
-  /** Set it to false when `children` is a virtualised list. */
+  /** Set it to false when `children` is a virtualized list. */
   isScrollable?: boolean;
   children: ReactNode;
 }
 
-/** The frame of every grown-up screen: a title, a scrolling column and an optional footer. */
+/** The frame of every parent screen: a title, a scrolling column and an optional footer. */
 export function ParentScreenLayout({
   title,
   onBack,

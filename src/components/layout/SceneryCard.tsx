@@ -10,7 +10,7 @@ interface SceneryCardProps {
   children: (height: number) => ReactNode;
 }
 
-/** A picture of the meadow that fills the free height of a grown-up screen. */
+/** A picture of the meadow that fills the free height of a parent screen. */
 export function SceneryCard({ children }: SceneryCardProps): ReactElement {
   return (
     <View style={styles.card}>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/components/Button';
 
-/** Replaces the grown-up screens with a game, so that Back takes the child to Home. */
+/** Replaces the parent screens with a game, so that Back takes the child to Home. */
 export function PlayGameButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

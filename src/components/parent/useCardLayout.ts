@@ -3,7 +3,7 @@ import { useSafeAreaSize } from '../../hooks/useSafeAreaSize';
 import { SIZE, SPACING } from '../../ui/tokens';
 
 interface CardLayout {
-  /** The width inside the padding of a `Card` on a grown-up screen. */
+  /** The width inside the padding of a `Card` on a parent screen. */
   contentWidth: number;
   /** True when the text is too large to sit beside a picture. */
   isStacked: boolean;

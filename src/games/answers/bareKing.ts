@@ -4,12 +4,12 @@ import { getCenterDistance, getKingDistance } from '../../engine/geometry';
 import { generateLegalMoves } from '../../engine/legalMoves';
 import { inspectAfterMoves } from '../../engine/moveSequences';
 import type { Position } from '../../engine/Position';
-import { findCheapestMove } from '../../engine/tactics';
+import { findLowestCostMove } from '../../engine/tactics';
 
 /** Exceeds every king distance, so that centralization decides first. */
 const CENTER_DISTANCE_WEIGHT = 10;
 
-/** Returns the squares of White's queen or rooks. White always hunts, and Black has the bare king. */
+/** Returns the squares of White's queen or rooks. Black always has the bare king. */
 export function listMajorPieceSquares({ board }: Position): number[] {
   const { nonPawns, kingSquare } = board.sides[WHITE];
   return Array.from(nonPawns.squares.subarray(0, nonPawns.count)).filter(
@@ -28,7 +28,7 @@ export function keepsForcedWin(position: Position, move: EncodedMove): boolean {
 /** The king runs to the center, and then toward a piece to attack. Null when he has no move. */
 export function chooseKingReply(position: Position): EncodedMove | null {
   const pieceSquares = listMajorPieceSquares(position);
-  return findCheapestMove(generateLegalMoves(position), (reply) => {
+  return findLowestCostMove(generateLegalMoves(position), (reply) => {
     const destination = getDestination(reply);
     const pieceDistances = pieceSquares.map((square) => getKingDistance(destination, square));
     return getCenterDistance(destination) * CENTER_DISTANCE_WEIGHT + Math.min(...pieceDistances);

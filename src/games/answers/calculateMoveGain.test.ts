@@ -1,9 +1,9 @@
-import { calculatePrize } from './calculateMoveGain';
+import { calculateMoveGain } from './calculateMoveGain';
 
 const FEN = '8/6p1/5r2/8/p2Q4/8/8/3n4 w - - 0 1';
 
 test('values a free piece in full', () => {
-  expect(calculatePrize(FEN, 'd4d1')).toEqual({
+  expect(calculateMoveGain(FEN, 'd4d1')).toEqual({
     kind: 'capture',
     piece: 'n',
     netValue: 3,
@@ -11,13 +11,13 @@ test('values a free piece in full', () => {
 });
 
 test('subtracts the recapture', () => {
-  expect(calculatePrize(FEN, 'd4f6')).toMatchObject({ piece: 'r', netValue: -4 });
+  expect(calculateMoveGain(FEN, 'd4f6')).toMatchObject({ piece: 'r', netValue: -4 });
 });
 
 test('reports a mating capture as mate', () => {
-  expect(calculatePrize('n6k/6pp/8/8/8/8/8/R5K1 w - - 0 1', 'a1a8')).toEqual({ kind: 'mate' });
+  expect(calculateMoveGain('n6k/6pp/8/8/8/8/8/R5K1 w - - 0 1', 'a1a8')).toEqual({ kind: 'mate' });
 });
 
 test('returns null for a quiet move', () => {
-  expect(calculatePrize(FEN, 'd4d5')).toBeNull();
+  expect(calculateMoveGain(FEN, 'd4d5')).toBeNull();
 });

@@ -4,13 +4,13 @@ import { getTypeSymbol } from '../../engine/notation';
 import { parseFen } from '../../engine/positionFen';
 import { evaluateExchange } from '../../engine/staticExchange';
 import type { UciMove } from '../../types/chess';
-import type { Prize } from '../../types/puzzle';
+import type { MoveGain } from '../../types/puzzle';
 
 /**
- * Returns null when `move` neither mates nor captures. The prize of a fork is that of the capture
+ * Returns null when `move` neither mates nor captures. The gain of a fork is that of the capture
  * that completes it.
  */
-export function calculatePrize(fen: string, move: UciMove): Prize | null {
+export function calculateMoveGain(fen: string, move: UciMove): MoveGain | null {
   const enginePosition = parseFen(fen);
   const encodedMove = parseLegalMove(enginePosition, move);
   if (isMatingMove(enginePosition, encodedMove)) {

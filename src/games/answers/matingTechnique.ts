@@ -12,7 +12,7 @@ import { inspectAfterMoves } from '../../engine/moveSequences';
 import type { Position } from '../../engine/Position';
 import { formatFen } from '../../engine/positionFen';
 import {
-  findCheapestMove,
+  findLowestCostMove,
   findMatingMove,
   forcesMateInTwo,
   isCheckingMove,
@@ -45,7 +45,7 @@ function findBounds(position: Position, getLine: Coordinate, getOffset: Coordina
   };
 }
 
-function calculateBoxArea(position: Position): number {
+function calculateRegionArea(position: Position): number {
   const files = findBounds(position, getFile, getRank);
   const ranks = findBounds(position, getRank, getFile);
   return (files.upper - files.lower - 1) * (ranks.upper - ranks.lower - 1);
@@ -92,7 +92,7 @@ function evaluateTurn(position: Position, move: EncodedMove, getCost: PositionCo
   });
 }
 
-function listCheapestMoves(
+function listLowestCostMoves(
   position: Position,
   moves: readonly EncodedMove[],
   getCost: PositionCost,
@@ -109,19 +109,20 @@ function countLinesToEdgeAfterCheck(position: Position): number {
   return Math.min(countLinesToEdge(position), ...lineCounts);
 }
 
-/** Shrinks the box without a check; when it cannot shrink, brings the king. */
+/** Shrinks the king's region without a check; when it cannot shrink, brings the king. */
 function chooseQueenMove(position: Position, moves: readonly EncodedMove[]): EncodedMove | null {
   const quietMoves = moves.filter((move) => !isCheckingMove(position, move));
-  return findCheapestMove(listCheapestMoves(position, quietMoves, calculateBoxArea), (move) =>
-    inspectAfterMoves(position, [move], () => measureKingApproach(position)),
+  return findLowestCostMove(
+    listLowestCostMoves(position, quietMoves, calculateRegionArea),
+    (move) => inspectAfterMoves(position, [move], () => measureKingApproach(position)),
   );
 }
 
 /** Pushes the king back, or else prepares the check that will, from as far away as possible. */
 function chooseRookMove(position: Position, moves: readonly EncodedMove[]): EncodedMove | null {
-  const confiningMoves = listCheapestMoves(position, moves, countLinesToEdge);
-  const preparingMoves = listCheapestMoves(position, confiningMoves, countLinesToEdgeAfterCheck);
-  return findCheapestMove(preparingMoves, (move) =>
+  const confiningMoves = listLowestCostMoves(position, moves, countLinesToEdge);
+  const preparingMoves = listLowestCostMoves(position, confiningMoves, countLinesToEdgeAfterCheck);
+  return findLowestCostMove(preparingMoves, (move) =>
     inspectAfterMoves(position, [move], () => measureRookProximity(position)),
   );
 }
@@ -137,7 +138,7 @@ export function chooseTechniqueMove(position: Position): EncodedMove {
   const matesInTwo = moves.filter((candidate) => forcesMateInTwo(position, candidate));
   const move =
     findMatingMove(position) ??
-    findCheapestMove(matesInTwo, (mate) => evaluateTurn(position, mate, calculateBoxArea)) ??
+    findLowestCostMove(matesInTwo, (mate) => evaluateTurn(position, mate, calculateRegionArea)) ??
     chooseMove(position, moves);
   if (move === null) {
     throw new RangeError(`position must have a winning move, received ${formatFen(position)}`);

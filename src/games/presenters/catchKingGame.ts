@@ -9,7 +9,7 @@ import type { Square } from '../../types/chess';
 import type { MiniGame } from '../../types/miniGame';
 import type { CatchKingPuzzle, PuzzlePosition } from '../../types/puzzle';
 import { checkPuzzleMove, findCorrectMove } from '../puzzleRules';
-import { listFences } from './listFences';
+import { listCutoffLines } from './listCutoffLines';
 import { getMateHint } from './mateHuntGame';
 
 /** A lone queen stalemates the king if she shrinks his region below this size. */
@@ -30,11 +30,11 @@ function getQuestionLineId({ fen, turns }: PuzzlePosition): SpeechLineId {
     : 'catchKing.question.start';
 }
 
-/** Returns the squares of the fences in `nextFen` that cut through the king's region in `fen`. */
-function listNextFenceSquares(fen: string, nextFen: string): Square[] {
+/** Returns the squares of the cutoff lines in `nextFen` that cross the king's region in `fen`. */
+function listNextCutoffSquares(fen: string, nextFen: string): Square[] {
   const region = getKingRegion(fen, 'b');
   const placement = parsePlacement(fen);
-  return listFences(nextFen, getKingRegion(nextFen, 'b'))
+  return listCutoffLines(nextFen, getKingRegion(nextFen, 'b'))
     .filter(({ squares }) => squares.some((square) => region.includes(square)))
     .flatMap(({ squares }) => squares)
     .filter((square) => !placement.has(square));
@@ -57,25 +57,27 @@ export const CATCH_KING_GAME: MiniGame<CatchKingPuzzle> = {
     if (from === findKingSquare(position.fen, 'w')) {
       return { lineIds: ['catchKing.hint.king'], marks: { glowSquares: [from] } };
     }
-    const nextFenceSquares = [...new Set(listNextFenceSquares(position.fen, result.position.fen))];
-    return nextFenceSquares.length > 0
-      ? { lineIds: ['catchKing.hint.fence'], marks: { nextFenceSquares } }
+    const nextCutoffSquares = [
+      ...new Set(listNextCutoffSquares(position.fen, result.position.fen)),
+    ];
+    return nextCutoffSquares.length > 0
+      ? { lineIds: ['catchKing.hint.fence'], marks: { nextCutoffSquares } }
       : { lineIds: ['catchKing.hint.reposition'], marks: { glowSquares: [from] } };
   },
 
   getPraise(_puzzle, { fen }, variantIndex) {
     return {
       lineIds: ['puzzle.checkmate', pickLineVariant('catchKing.praise', variantIndex)],
-      marks: { ...getMateMarks(fen), fences: [] },
+      marks: { ...getMateMarks(fen), cutoffLines: [] },
     };
   },
 
   getBaseMarks(_puzzle, _position, boardFen) {
     const regionSquares = getKingRegion(boardFen, 'b');
-    const fences = listFences(boardFen, regionSquares).map(({ from, squares }) => ({
+    const cutoffLines = listCutoffLines(boardFen, regionSquares).map(({ from, squares }) => ({
       from,
       to: squares[squares.length - 1],
     }));
-    return { regionSquares, fences };
+    return { regionSquares, cutoffLines };
   },
 };

@@ -6,27 +6,27 @@ import { EXCHANGE_VALUES_CP, PAWN } from '../../engine/encoding';
 import { parseFen } from '../../engine/positionFen';
 import type { MiniGame, PuzzleMarks } from '../../types/miniGame';
 import type { EvenBetterPuzzle } from '../../types/puzzle';
-import { calculatePrize } from '../answers/calculateMoveGain';
+import { calculateMoveGain } from '../answers/calculateMoveGain';
 import { findRecapture } from '../answers/findRecapture';
-import { calculateWonPrize, getPrizeCue } from './prizes';
+import { calculateSolutionGain, getGainCue } from './solutionGain';
 
-type BerryPiles = NonNullable<PuzzleMarks['berryPiles']>;
+type ValueMarks = NonNullable<PuzzleMarks['valueMarks']>;
 
 /** Empty for an even exchange. */
-function listBaselinePiles({ fen, baselineMove }: EvenBetterPuzzle): BerryPiles {
-  const prize = calculatePrize(fen, baselineMove);
-  return prize?.kind === 'capture' && prize.netValue > 0
-    ? [{ square: parseUciMove(baselineMove).to, count: prize.netValue }]
+function listBaselineValueMarks({ fen, baselineMove }: EvenBetterPuzzle): ValueMarks {
+  const gain = calculateMoveGain(fen, baselineMove);
+  return gain?.kind === 'capture' && gain.netValue > 0
+    ? [{ square: parseUciMove(baselineMove).to, count: gain.netValue }]
     : [];
 }
 
-/** One pile for each piece that can be won: the net value of its best capture. */
-function listCapturePiles(fen: string): BerryPiles {
-  const piles = listWinningCaptures(parseFen(fen)).map(({ move, gainCp }) => ({
+/** One mark for each piece that can be won: the net value of its best capture. */
+function listCaptureValueMarks(fen: string): ValueMarks {
+  const marks = listWinningCaptures(parseFen(fen)).map(({ move, gainCp }) => ({
     square: getSquarePair(move).to,
     count: gainCp / EXCHANGE_VALUES_CP[PAWN],
   }));
-  return piles.filter((pile) => pile === piles.find(({ square }) => square === pile.square));
+  return marks.filter((mark) => mark === marks.find(({ square }) => square === mark.square));
 }
 
 export const EVEN_BETTER_GAME: MiniGame<EvenBetterPuzzle> = {
@@ -34,13 +34,13 @@ export const EVEN_BETTER_GAME: MiniGame<EvenBetterPuzzle> = {
 
   getIntro(puzzle) {
     const { from, to, color, piece: type, fenAfter } = applyMove(puzzle.fen, puzzle.baselineMove);
-    const berryPiles = listBaselinePiles(puzzle);
+    const valueMarks = listBaselineValueMarks(puzzle);
     const recapture = findRecapture(fenAfter, to);
     return {
-      lineIds: [berryPiles.length > 0 ? 'evenBetter.intro.gain' : 'evenBetter.intro.evenExchange'],
+      lineIds: [valueMarks.length > 0 ? 'evenBetter.intro.gain' : 'evenBetter.intro.evenExchange'],
       marks: {
         movePreview: { from, to, piece: { color, type }, tone: 'neutral' },
-        berryPiles,
+        valueMarks,
         arrows: recapture ? [{ from: parseUciMove(recapture).from, to, kind: 'threat' }] : [],
       },
     };
@@ -50,7 +50,7 @@ export const EVEN_BETTER_GAME: MiniGame<EvenBetterPuzzle> = {
     if (turns.length > 0) {
       return { lineIds: ['evenBetter.question.capture'] };
     }
-    // An outline replaces the preview and its pile, which would hide the captured piece.
+    // An outline replaces the preview and its value mark, which would hide the captured piece.
     const { from, to } = parseUciMove(puzzle.baselineMove);
     return {
       lineIds: ['evenBetter.question.first'],
@@ -60,23 +60,23 @@ export const EVEN_BETTER_GAME: MiniGame<EvenBetterPuzzle> = {
 
   getHint(puzzle, { fen, turns }) {
     const motif = turns.length === 0 ? puzzle.motif : 'capture';
-    // No pile leads to a fork or a mate, so their piece glows as well.
+    // No value mark leads to a fork or a mate, so their piece glows as well.
     const glowSquares = motif === 'capture' ? [] : [parseUciMove(puzzle.solution[0]).from];
     return {
       lineIds: [`evenBetter.hint.${motif}`],
-      marks: { berryPiles: listCapturePiles(fen), glowSquares },
+      marks: { valueMarks: listCaptureValueMarks(fen), glowSquares },
     };
   },
 
   getPraise(_puzzle, position, variantIndex) {
-    return getPrizeCue(position, pickLineVariant('evenBetter.praise', variantIndex));
+    return getGainCue(position, pickLineVariant('evenBetter.praise', variantIndex));
   },
 
   getBanner({ fen, baselineMove }, position) {
     return {
       kind: 'comparison',
-      baselinePrize: calculatePrize(fen, baselineMove),
-      prize: calculateWonPrize(position),
+      baselineGain: calculateMoveGain(fen, baselineMove),
+      gain: calculateSolutionGain(position),
     };
   },
 };

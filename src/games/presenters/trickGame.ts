@@ -7,7 +7,7 @@ import type { SquarePair } from '../../types/chess';
 import type { MiniGame } from '../../types/miniGame';
 import type { TrickPuzzle } from '../../types/puzzle';
 import { findCorrectMove } from '../puzzleRules';
-import { calculateWonPrize, getPrizeCue } from './prizes';
+import { calculateSolutionGain, getGainCue } from './solutionGain';
 
 /** Returns White's attacks on pieces other than pawns that exist in `fenAfter` but not in `fenBefore`. */
 function listNewAttacks(fenBefore: string, fenAfter: string): SquarePair[] {
@@ -33,13 +33,13 @@ export const TRICK_GAME: MiniGame<TrickPuzzle> = {
         marks: { glowSquares: puzzle.targetSquares },
       };
     }
-    const prizeSquare = parseUciMove(findCorrectMove(puzzle, position)).to;
-    return { lineIds: ['trick.hint.capture'], marks: { glowSquares: [prizeSquare] } };
+    const targetSquare = parseUciMove(findCorrectMove(puzzle, position)).to;
+    return { lineIds: ['trick.hint.capture'], marks: { glowSquares: [targetSquare] } };
   },
 
   getPraise({ goal }, position, variantIndex) {
     const lineId = pickLineVariant(`trick.praise.${goal}`, variantIndex);
-    return goal === 'attack' ? getPrizeCue(position, lineId) : { lineIds: [lineId] };
+    return goal === 'attack' ? getGainCue(position, lineId) : { lineIds: [lineId] };
   },
 
   getCorrectMoveMarks(fenBefore, fenAfter) {
@@ -48,7 +48,7 @@ export const TRICK_GAME: MiniGame<TrickPuzzle> = {
 
   getBanner({ goal }, position) {
     return goal === 'attack'
-      ? { kind: 'prize', prize: calculateWonPrize(position) }
+      ? { kind: 'gain', gain: calculateSolutionGain(position) }
       : { kind: 'kingSafety', isSafe: position.turns.length > 0 };
   },
 };

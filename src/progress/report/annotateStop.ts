@@ -28,7 +28,7 @@ function findVictimSquare({ answerSquares }: Stop, attempt: AppliedMove): Square
   return answerSquares.find((square) => square !== kingSquare) ?? kingSquare;
 }
 
-/** Shows a missed chance before the attempted move, and every other stop after it. */
+/** Shows a missed opportunity before the attempted move, and every other stop after it. */
 export function annotateStop(stop: Stop): AnnotatedPosition {
   const attempt = applyMove(stop.fen, stop.attemptedMove);
   const exampleKind = classifyStop(stop, attempt);

@@ -19,7 +19,7 @@ export function ClosetScreen({ navigation }: ScreenProps<'Closet'>): ReactElemen
   const insets = useSafeAreaInsets();
   const metrics = calculateClosetMetrics(useSafeAreaFrame(), insets);
   const { narration, selectedKind, items, explainedSource, selectKind, pressReward } = useCloset();
-  const isWearingKind = items.some((item) => item.ownedReward?.equipped);
+  const hasEquippedReward = items.some((item) => item.ownedReward?.equipped);
   const sheetColor = { backgroundColor: colors.background };
   return (
     <ChildScreenLayout
@@ -47,7 +47,7 @@ export function ClosetScreen({ navigation }: ScreenProps<'Closet'>): ReactElemen
         <View style={[styles.room, { paddingBottom: metrics.floorHeight }]}>
           <SpeakingCoach
             narration={narration}
-            pose={isWearingKind ? 'encouraging' : undefined}
+            pose={hasEquippedReward ? 'encouraging' : undefined}
             maxHeight={metrics.coachHeight}
             maxWidth={metrics.coachMaxWidth}
           />

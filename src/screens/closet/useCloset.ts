@@ -14,7 +14,7 @@ export interface ClosetItem {
   ownedReward: OwnedReward | undefined;
 }
 
-interface Closet {
+interface ClosetViewModel {
   narration: Narration;
   selectedKind: RewardKind;
   /** The rewards of `selectedKind`, the owned ones first. */
@@ -38,7 +38,7 @@ function listUnlockLineIds(source: RewardSource): SpeechLineId[] {
     : [`closet.locked.miniGame.${source.puzzleType}`, `closet.locked.tier.${source.tier}`];
 }
 
-export function useCloset(): Closet {
+export function useCloset(): ClosetViewModel {
   const { ownedRewards } = useAdventureProgress();
   const narration = useNarration({ lines: [getGreetingLineId(ownedRewards.length)] });
   const { findOwnedReward, markPresented, toggleEquipped } = useOwnedRewards(narration);

@@ -7,14 +7,14 @@ import { selectActiveGameEntries, selectActiveLiveGame } from '../../store/activ
 import { useAppSelector } from '../../store/hooks';
 import { selectProfiles } from '../../store/profilesSlice';
 
-interface Home {
+interface HomeViewModel {
   narration: Narration;
   hasSiblings: boolean;
   /** With no game to continue or replay, Play opens the board at once. */
   playRouteName: 'Play' | 'LiveGame';
 }
 
-export function useHome(): Home {
+export function useHome(): HomeViewModel {
   const navigation = useNavigation();
   const hasSiblings = useAppSelector((state) => selectProfiles(state).length > 1);
   const gameCount = useAppSelector(selectActiveGameEntries).length;

@@ -60,7 +60,7 @@ test('offers the replay of a saved game', async () => {
   expect(screen.getByRole('button', { name: 'Replay with Pim' })).toBeOnTheScreen();
 });
 
-test('recognises a saved game in another notation', async () => {
+test('recognizes a saved game in another notation', async () => {
   const services = await openImportScreen();
   await importText(PGN);
   await saveAsBlack();

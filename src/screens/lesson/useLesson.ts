@@ -20,7 +20,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveProfile } from '../../store/profilesSlice';
 import type { ScreenProps } from '../../types/navigation';
 
-interface LessonRunner {
+interface LessonViewModel {
   state: LessonState;
   marks: LessonMarks;
   narration: Narration;
@@ -42,7 +42,7 @@ function createInitialState(nodeId: string): LessonState {
   return createLessonState(node.refId);
 }
 
-export function useLesson({ navigation, route }: ScreenProps<'Lesson'>): LessonRunner {
+export function useLesson({ navigation, route }: ScreenProps<'Lesson'>): LessonViewModel {
   const { nodeId } = route.params;
   const dispatch = useAppDispatch();
   const { clock } = useServices();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import Berry from '../../assets/art/icons/berry.svg';
+import ValueIcon from '../../assets/art/icons/berry.svg';
 import { PIECE_THUMBNAILS } from '../../assets/art/pieceThumbnails';
 import { getOppositeColor, MATERIAL_VALUES, sumMaterialValues } from '../../chess/pieces';
 import { listCapturedPieces } from '../../coaching/liveGame/findGameOutcome';
@@ -17,10 +17,10 @@ interface CaptureTrayProps {
 
 export const TRAY_HEIGHT = 42;
 const PIECE_SIZE = 32;
-const BERRY_SIZE = 22;
-const MISSING_BERRY_OPACITY = 0.22;
+const VALUE_ICON_SIZE = 22;
+const UNEARNED_VALUE_OPACITY = 0.22;
 
-/** Shows the pieces that one side has taken or, in a game played for berries, its berries. */
+/** Shows the pieces that one side has taken or, in a game won on material, their total value. */
 export function CaptureTray({ game, capturingColor }: CaptureTrayProps): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
@@ -30,11 +30,11 @@ export function CaptureTray({ game, capturingColor }: CaptureTrayProps): ReactEl
   const items =
     game.winCondition.kind === 'material'
       ? Array.from({ length: game.winCondition.targetValue }, (_, index) => (
-          <Berry
+          <ValueIcon
             key={index}
-            width={BERRY_SIZE}
-            height={BERRY_SIZE}
-            opacity={index < sumMaterialValues(pieces) ? 1 : MISSING_BERRY_OPACITY}
+            width={VALUE_ICON_SIZE}
+            height={VALUE_ICON_SIZE}
+            opacity={index < sumMaterialValues(pieces) ? 1 : UNEARNED_VALUE_OPACITY}
           />
         ))
       : pieces.map((piece, index) => (

@@ -52,7 +52,7 @@ export function LiveGameActivity({
           )}
         </Pressable>
       }
-      // The berries are the score of that game, so their trays get room even on a small phone.
+      // Captured material is the score of that game, so the trays get room even on a small phone.
       banner={game.winCondition.kind === 'material' && <View />}
       renderOpponent={(freeHeight) => <OpponentStrip game={game} freeHeight={freeHeight} />}
       renderBoard={(size) => (

@@ -12,7 +12,10 @@ import { DURATION_MS } from '../../ui/tokens';
 const OPPONENT_PAUSE_MS = 700;
 
 /** Resolves with the result of `task`, but not before `durationMs`. */
-async function awaitAtLeast<Result>(durationMs: number, task: Promise<Result>): Promise<Result> {
+async function enforceMinimumDuration<Result>(
+  durationMs: number,
+  task: Promise<Result>,
+): Promise<Result> {
   const [result] = await Promise.all([task, waitForDelay(durationMs)]);
   return result;
 }
@@ -33,7 +36,7 @@ export function useEngineTurns(
 
   useScreenTask(turn.phase === 'analyzingMove' ? turn.pendingMove : null, async (move, signal) => {
     const baseline = await baselineSearch.current;
-    const risk = await awaitAtLeast(
+    const risk = await enforceMinimumDuration(
       DURATION_MS.slide,
       assessMoveRisk(engine, fen, move, { baseline, signal }),
     );
@@ -48,7 +51,7 @@ export function useEngineTurns(
   });
 
   useScreenTask(turn.phase === 'awaitingOpponent' ? fen : null, async (_fen, signal) => {
-    const move = await awaitAtLeast(
+    const move = await enforceMinimumDuration(
       OPPONENT_PAUSE_MS,
       chooseOpponentMove(engine, { fen, level: engineLevel, random, signal }),
     );

@@ -15,7 +15,7 @@ import type { GameResult } from '../../types/game';
 import type { LiveGame } from '../../types/liveGame';
 import { useEngineTurns } from './useEngineTurns';
 
-interface LiveGameView {
+interface LiveGameViewModel {
   board: ReturnType<typeof getLiveGameBoard>;
   narration: Narration;
   pose: CoachPose | undefined;
@@ -27,7 +27,7 @@ const THREAT_DISPLAY_MS = 2800;
 /** The final position stays for this long after the coach has announced the ending. */
 const ENDING_DISPLAY_MS = 900;
 
-function useLiveGameNarration(game: LiveGame): Pick<LiveGameView, 'narration' | 'pose'> {
+function useLiveGameNarration(game: LiveGame): Pick<LiveGameViewModel, 'narration' | 'pose'> {
   const { turn } = game;
   const { lines, promptLines = lines, pose } = useMemo(() => getLiveGameCue(game), [game]);
   const key = `${game.moves.length}:${turn.phase}:${'wrongTapCount' in turn ? turn.wrongTapCount : 0}`;
@@ -44,7 +44,10 @@ function useLiveGameNarration(game: LiveGame): Pick<LiveGameView, 'narration' | 
   return { narration, pose };
 }
 
-export function useLiveGame(game: LiveGame, onFinish: (result: GameResult) => void): LiveGameView {
+export function useLiveGame(
+  game: LiveGame,
+  onFinish: (result: GameResult) => void,
+): LiveGameViewModel {
   const dispatch = useAppDispatch();
   const { keepScreenAwake } = useServices();
   const isScreenActive = useIsScreenActive();

@@ -35,7 +35,7 @@ function calculateCellSize({ width, height, isLandscape }: SafeAreaSize): {
 }
 
 function getRoundSource({ type }: MenuEntry): RoundSource {
-  return type === 'review' ? { kind: 'myPuzzles' } : { kind: 'practice', puzzleType: type };
+  return type === 'review' ? { kind: 'review' } : { kind: 'practice', puzzleType: type };
 }
 
 export function MiniGamesScreen({ navigation }: ScreenProps<'MiniGames'>): ReactElement {

@@ -8,8 +8,8 @@ import type { OpeningTask } from '../../types/puzzle';
 import { Glyph } from '../../ui/components/Glyph';
 import { SPACING } from '../../ui/tokens';
 import { BANNER_ART_SIZE, BannerCard } from './BannerCard';
+import { GainCard } from './GainCard';
 import { OpeningBadge } from './OpeningBadge';
-import { PrizeCard } from './PrizeCard';
 
 interface PuzzleBannerProps {
   content: BannerContent;
@@ -41,12 +41,12 @@ function renderContent({ content, pulsingTask }: PuzzleBannerProps): ReactNode {
     case 'comparison':
       return (
         <>
-          <PrizeCard variant='reference' prize={content.baselinePrize} />
-          <PrizeCard variant='goal' prize={content.prize} />
+          <GainCard variant='reference' gain={content.baselineGain} />
+          <GainCard variant='goal' gain={content.gain} />
         </>
       );
-    case 'prize':
-      return <PrizeCard variant='goal' prize={content.prize} />;
+    case 'gain':
+      return <GainCard variant='goal' gain={content.gain} />;
     case 'kingSafety':
       return <KingSafetyCard isSafe={content.isSafe} />;
   }

@@ -5,9 +5,9 @@ import { getChildColor } from '../../games/puzzleRules';
 import type { Square } from '../../types/chess';
 import { DURATION_MS } from '../../ui/tokens';
 import { PuzzleOverlay } from './PuzzleOverlay';
-import type { PuzzleRunner } from './usePuzzle';
+import type { PuzzleViewModel } from './usePuzzle';
 
-interface PuzzleBoardProps extends PuzzleRunner {
+interface PuzzleBoardProps extends PuzzleViewModel {
   size: number;
 }
 

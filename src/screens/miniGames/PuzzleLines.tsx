@@ -10,7 +10,7 @@ const FIRST_DOT_OFFSET = 67;
 const LAST_DOT_OVERSHOOT = 40;
 const DOT_SPACING = 33;
 
-export function FenceLine(squares: SquarePair): ReactElement {
+export function DottedLine(squares: SquarePair): ReactElement {
   const colors = useColors();
   const { transform, length } = getAxis(squares, use(BoardGeometryContext));
   return (

@@ -2,7 +2,7 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import FenceArt from '../../assets/art/icons/fence.svg';
+import CutoffArt from '../../assets/art/icons/fence.svg';
 import SleepArt from '../../assets/art/icons/sleep.svg';
 import { BoardCanvas } from '../../components/board/BoardCanvas';
 import { BoardGeometryContext } from '../../components/board/boardGeometry';
@@ -10,13 +10,13 @@ import { SquareOverlay } from '../../components/board/SquareOverlay';
 import type { PuzzleMarks } from '../../types/miniGame';
 import { useAnimation } from '../../ui/animations';
 import { useColors } from '../../ui/theme';
-import { FenceLine, RayArrow } from './PuzzleLines';
+import { DottedLine, RayArrow } from './PuzzleLines';
 
 interface PuzzleOverlayProps {
   marks: PuzzleMarks;
 }
 
-const FENCE_ART_RATIO = 0.8;
+const CUTOFF_ART_RATIO = 0.8;
 const SLEEP_ART_RATIO = 0.44;
 
 /** Draws the marks that only mini games have. */
@@ -25,23 +25,26 @@ export function PuzzleOverlay({ marks }: PuzzleOverlayProps): ReactElement {
   const colors = useColors();
   const pulse = useAnimation('pulse');
   const { squareSize } = use(BoardGeometryContext);
-  const { fences = [], rays = [], nextFenceSquares, sleepingSquares, outlinedSquare } = marks;
+  const { cutoffLines = [], rays = [], nextCutoffSquares, sleepingSquares, outlinedSquare } = marks;
   return (
     <>
-      {fences.length + rays.length > 0 && (
+      {cutoffLines.length + rays.length > 0 && (
         <BoardCanvas>
-          {fences.map(({ from, to }) => (
-            <FenceLine key={from + to} from={from} to={to} />
+          {cutoffLines.map(({ from, to }) => (
+            <DottedLine key={from + to} from={from} to={to} />
           ))}
           {rays.map(({ from, to }) => (
             <RayArrow key={from + to} from={from} to={to} />
           ))}
         </BoardCanvas>
       )}
-      {nextFenceSquares?.map((square) => (
+      {nextCutoffSquares?.map((square) => (
         <SquareOverlay key={square} square={square} label={t('miniGames.nextFence', { square })}>
           <Animated.View style={pulse}>
-            <FenceArt width={squareSize * FENCE_ART_RATIO} height={squareSize * FENCE_ART_RATIO} />
+            <CutoffArt
+              width={squareSize * CUTOFF_ART_RATIO}
+              height={squareSize * CUTOFF_ART_RATIO}
+            />
           </Animated.View>
         </SquareOverlay>
       ))}

@@ -12,7 +12,7 @@ import { useNarration, type Narration } from '../../hooks/useNarration';
 import { useScreenTask } from '../../hooks/useScreenTask';
 import { useScreenTimeout } from '../../hooks/useScreenTimeout';
 
-export interface PuzzleRunner {
+export interface PuzzleViewModel {
   state: PuzzleState;
   narration: Narration;
   sendEvent: Dispatch<PuzzleEvent>;
@@ -37,7 +37,7 @@ const SPEECH_DELAYS_MS: PhaseDelays = { announcingIntro: 300, explainingMiss: 30
 export function usePuzzle(
   firstSetup: PuzzleSetup,
   onFinish: (state: SolvedPuzzleState) => PuzzleSetup | null,
-): PuzzleRunner {
+): PuzzleViewModel {
   const { engine } = useServices();
   const [state, sendEvent] = useReducer(reducePuzzle, firstSetup, createPuzzleState);
   const { phase, puzzle, cue } = state;

@@ -16,7 +16,7 @@ import { recordSolvedPuzzle } from '../../store/miniGameThunks';
 import type { PlayablePuzzle } from '../../types/miniGame';
 import type { ScreenProps } from '../../types/navigation';
 import { usePracticeRecord } from './usePracticeRecord';
-import { usePuzzle, type PuzzleRunner } from './usePuzzle';
+import { usePuzzle, type PuzzleViewModel } from './usePuzzle';
 
 export interface RoundOptions {
   navigation: ScreenProps<'MiniGame'>['navigation'];
@@ -29,7 +29,7 @@ export function useRound({
   navigation,
   initialRound,
   firstPuzzle,
-}: RoundOptions): PuzzleRunner & { round: Round } {
+}: RoundOptions): PuzzleViewModel & { round: Round } {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const playFeedback = useFeedback();

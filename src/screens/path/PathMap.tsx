@@ -11,7 +11,7 @@ import { SPACING } from '../../ui/tokens';
 import { PathCoach } from './PathCoach';
 import { getLandTop, getNodeCenter, MAP_HEIGHT } from './pathLayout';
 import { PathNodeButton } from './PathNodeButton';
-import type { AdventurePath } from './useAdventurePath';
+import type { PathViewModel } from './useAdventurePath';
 
 /** How far down the window the coach's node is scrolled to. */
 const FOCUS_HEIGHT_FRACTION = 0.58;
@@ -24,7 +24,7 @@ export function PathMap({
   coachNode,
   isCoachWalking,
   openNode,
-}: AdventurePath): ReactElement {
+}: PathViewModel): ReactElement {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const scrollView = useRef<ScrollView>(null);

@@ -21,7 +21,7 @@ const STAR_ARC_HEIGHT = 30;
 const REWARD_WIDTH = 52;
 
 /** The coach's feet may cover this much of the top of his own node. */
-const FOOTHOLD_HEIGHT = 12;
+const NODE_OVERLAP_HEIGHT = 12;
 const OFFSET_LENGTHS = Array.from({ length: 16 }, (_, index) => index * 10);
 
 /** Sideways and downward displacements from the top of a node, shortest first. */
@@ -79,7 +79,7 @@ function isClearOf(bounds: Rectangle, obstacles: readonly Rectangle[]): boolean 
 /** Returns the position nearest to the top of `node` that covers no node and, if possible, no stars. */
 export function getCoachBounds(node: PathNode): Rectangle {
   const nodeBounds = getNodeBounds(node);
-  const feetY = nodeBounds.top + FOOTHOLD_HEIGHT;
+  const feetY = nodeBounds.top + NODE_OVERLAP_HEIGHT;
   const nodeObstacles = PATH_NODES.map((other) =>
     other === node ? { ...nodeBounds, top: feetY } : getNodeBounds(other),
   );

@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveProfile } from '../../store/profilesSlice';
 import type { NodeProgress, PathNode } from '../../types/adventure';
 
-export interface AdventurePath {
+export interface PathViewModel {
   narration: Narration;
   nodeProgress: NodeProgress[];
   currentNode: PathNode;
@@ -27,7 +27,7 @@ export interface AdventurePath {
 export const WALK_DURATION_MS = 1400;
 const WALK_DELAY_MS = 600;
 
-export function useAdventurePath(): AdventurePath {
+export function useAdventurePath(): PathViewModel {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectActiveProfile);

@@ -30,7 +30,7 @@ interface ProfileFormProps {
   profileId?: string;
   draft: ProfileDraft;
   onChange: (draft: ProfileDraft) => void;
-  /** Receives a valid draft with a normalised nickname. */
+  /** Receives a valid draft with a normalized nickname. */
   onSave: (draft: ProfileDraft) => void;
   onBack?: () => void;
 }

@@ -30,7 +30,7 @@ test('renames a child', async () => {
   );
 });
 
-test('keeps typed text when the grown-up chooses to keep editing', async () => {
+test('keeps typed text when the parent chooses to keep editing', async () => {
   await renderParentHub();
   await typeNickname('Add a child', 'Ada');
 

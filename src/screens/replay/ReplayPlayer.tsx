@@ -45,7 +45,7 @@ export function ReplayPlayer({
   onRestart,
 }: ReplayPlayerProps): ReactElement {
   const { t } = useTranslation();
-  const { state, dispatch, narration, postponeReveal } = useReplay(initialState);
+  const { state, sendEvent, narration, postponeReveal } = useReplay(initialState);
   const stop = state.phase === 'seeking' ? undefined : findCurrentStop(state);
   const marks = useMemo(() => getReplayMarks(state), [state]);
   const isAwaitingTry = state.phase === 'awaitingTry';
@@ -75,7 +75,7 @@ export function ReplayPlayer({
         ) : (
           <ShowMeButton
             disabled={!isAwaitingTry}
-            onPress={() => dispatch({ type: 'revealRequested' })}
+            onPress={() => sendEvent({ type: 'revealRequested' })}
           />
         )
       }
@@ -86,7 +86,7 @@ export function ReplayPlayer({
           <IconButton
             glyph='fastForward'
             label={t('replay.skip')}
-            onPress={() => dispatch({ type: 'skipRequested' })}
+            onPress={() => sendEvent({ type: 'skipRequested' })}
           />
         )
       }
@@ -100,7 +100,7 @@ export function ReplayPlayer({
             SLOW_PHASES.includes(state.phase) ? DURATION_MS.slowSlide : DURATION_MS.slide
           }
           inputMode={isAwaitingTry ? 'move' : 'none'}
-          onMove={(move) => dispatch({ type: 'moveTried', move })}
+          onMove={(move) => sendEvent({ type: 'moveTried', move })}
           onSpeak={narration.playLines}
         />
       )}

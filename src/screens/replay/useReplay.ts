@@ -28,16 +28,16 @@ const PROMPT_LINE_IDS: Partial<Record<ReplayState['phase'], SpeechLineId[]>> = {
   finished: ['replay.offerExit'],
 };
 
-interface Replay {
+interface ReplayViewModel {
   state: ReplayState;
-  dispatch: Dispatch<ReplayEvent>;
+  sendEvent: Dispatch<ReplayEvent>;
   narration: Narration;
   /** Call it on every touch. */
   postponeReveal: () => void;
 }
 
 /** Fetches in the order of the stops, one at a time, so the first line is ready soonest. */
-function useGeneratedLines(stops: readonly Stop[], dispatch: Dispatch<ReplayEvent>): void {
+function useGeneratedLines(stops: readonly Stop[], sendEvent: Dispatch<ReplayEvent>): void {
   const { api, voiceCache } = useServices();
   useEffect(() => {
     let isMounted = true;
@@ -45,7 +45,7 @@ function useGeneratedLines(stops: readonly Stop[], dispatch: Dispatch<ReplayEven
       for (const stop of stops) {
         const line = isMounted ? await fetchExplanation(api, voiceCache, stop) : null;
         if (line) {
-          dispatch({ type: 'generatedLineLoaded', stopId: stop.id, line });
+          sendEvent({ type: 'generatedLineLoaded', stopId: stop.id, line });
         }
       }
     }
@@ -53,17 +53,17 @@ function useGeneratedLines(stops: readonly Stop[], dispatch: Dispatch<ReplayEven
     return () => {
       isMounted = false;
     };
-  }, [api, dispatch, stops, voiceCache]);
+  }, [api, sendEvent, stops, voiceCache]);
 }
 
-function useTryGrading(state: ReplayState, dispatch: Dispatch<ReplayEvent>): void {
+function useTryGrading(state: ReplayState, sendEvent: Dispatch<ReplayEvent>): void {
   const { engine } = useServices();
   const playFeedback = useFeedback();
   const stop = findCurrentStop(state);
   const move = state.phase === 'gradingTry' ? state.move : null;
   useScreenTask(move, async (triedMove, signal) => {
     if (stop) {
-      dispatch({ type: 'tryGraded', grade: await gradeTry(engine, stop, triedMove, signal) });
+      sendEvent({ type: 'tryGraded', grade: await gradeTry(engine, stop, triedMove, signal) });
     }
   });
 
@@ -76,15 +76,15 @@ function useTryGrading(state: ReplayState, dispatch: Dispatch<ReplayEvent>): voi
 }
 
 function useOutcomeRecording({ record, phase }: ReplayState, initialState: ReplayState): void {
-  const dispatchToStore = useAppDispatch();
+  const dispatch = useAppDispatch();
   const saveRecord = useRecordSaver();
   const reportEvent = useDiagnostics();
   useEffect(() => {
     if (record !== initialState.record) {
       saveRecord(record);
-      dispatchToStore(scheduleNewlyFailedStops(initialState.record, record));
+      dispatch(scheduleNewlyFailedStops(initialState.record, record));
     }
-  }, [dispatchToStore, initialState.record, record, saveRecord]);
+  }, [dispatch, initialState.record, record, saveRecord]);
   useEffect(() => {
     if (phase === 'finished') {
       reportEvent('replayFinished');
@@ -93,8 +93,8 @@ function useOutcomeRecording({ record, phase }: ReplayState, initialState: Repla
 }
 
 /** Runs the replay reducer with its timers, speech, engine and storage. */
-export function useReplay(initialState: ReplayState): Replay {
-  const [state, dispatch] = useReducer(reduceReplay, initialState);
+export function useReplay(initialState: ReplayState): ReplayViewModel {
+  const [state, sendEvent] = useReducer(reduceReplay, initialState);
   const [endedCueIndex, setEndedCueIndex] = useState<number | null>(null);
   const isScreenActive = useIsScreenActive();
   const isAwaitingTry = state.phase === 'awaitingTry';
@@ -110,13 +110,13 @@ export function useReplay(initialState: ReplayState): Replay {
 
   const hasSpeechEnded = endedCueIndex === state.cueIndex && !narration.isSpeaking;
   const delayMs = getPhaseDelayMs(state, hasSpeechEnded);
-  const endPhase = (): void => dispatch({ type: 'phaseEnded' });
+  const endPhase = (): void => sendEvent({ type: 'phaseEnded' });
   useScreenTimeout(endPhase, isAwaitingTry ? null : delayMs, state);
   const postponeReveal = useIdleTimeout(endPhase, isAwaitingTry && isScreenActive ? delayMs : null);
 
-  useGeneratedLines(state.plan.stops, dispatch);
-  useTryGrading(state, dispatch);
+  useGeneratedLines(state.plan.stops, sendEvent);
+  useTryGrading(state, sendEvent);
   useOutcomeRecording(state, initialState);
 
-  return { state, dispatch, narration, postponeReveal };
+  return { state, sendEvent, narration, postponeReveal };
 }

@@ -38,7 +38,7 @@ export function useReplayPreparation(gameId: string, requiredStopId?: string): R
       currentBigIdeaId,
       requiredStopId,
       signal,
-      createId: createUuid,
+      createUuid: createUuid,
       rankMistakes: (mistakes) => fetchRanking(api, mistakes),
       onProgress: (fraction) => setPreparation({ status: 'preparing', fraction }),
     });

@@ -24,7 +24,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   const { t } = useTranslation();
   const { stars, retryRoute } = route.params;
   const { height } = useSafeAreaSize();
-  const { narration, praiseText, newRewardId, openReplay, showNext } = useResult({
+  const { narration, praiseText, newRewardId, openReplay, showNextRewardOrLeave } = useResult({
     navigation,
     route,
   });
@@ -76,7 +76,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
           tone='primary'
           label={t('common.continue')}
           size={buttonSize}
-          onPress={showNext}
+          onPress={showNextRewardOrLeave}
           style={styles.continueButton}
         />
       </View>

@@ -10,7 +10,7 @@ import { selectSettings } from '../../store/settingsSlice';
 import type { RewardId } from '../../types/adventure';
 import type { ScreenProps } from '../../types/navigation';
 
-interface Result {
+interface ResultViewModel {
   narration: Narration;
   /** Null when captions are switched off. */
   praiseText: string | null;
@@ -18,10 +18,10 @@ interface Result {
   /** Undefined unless the activity was a game. */
   openReplay: (() => void) | undefined;
   /** Shows the next new reward, or leaves the screen. */
-  showNext: () => void;
+  showNextRewardOrLeave: () => void;
 }
 
-export function useResult({ navigation, route }: ScreenProps<'Result'>): Result {
+export function useResult({ navigation, route }: ScreenProps<'Result'>): ResultViewModel {
   const { stars, praiseLineId, retryRoute, gameId } = route.params;
   const playFeedback = useFeedback();
   const { captionsEnabled } = useAppSelector(selectSettings);
@@ -54,7 +54,7 @@ export function useResult({ navigation, route }: ScreenProps<'Result'>): Result 
     navigation.navigate('Replay', { gameId: replayGameId });
   }
 
-  function showNext(): void {
+  function showNextRewardOrLeave(): void {
     const isFinalGame =
       retryRoute?.[0] === 'LiveGame' && retryRoute[1].nodeId === FINAL_PATH_NODE.id;
     if (rewardIndex + 1 < newRewardIds.length) {
@@ -71,6 +71,6 @@ export function useResult({ navigation, route }: ScreenProps<'Result'>): Result 
     praiseText: captionsEnabled ? getFixedLine(praiseLineId).text : null,
     newRewardId,
     openReplay: gameId ? () => openReplay(gameId) : undefined,
-    showNext,
+    showNextRewardOrLeave,
   };
 }

@@ -17,7 +17,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A pill with a text label, for grown-up screens. */
+/** A pill with a text label, for parent screens. */
 export function Button({
   label,
   onPress,

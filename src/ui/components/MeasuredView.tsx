@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 interface MeasuredViewProps {
   /** Sizes the view; it fills the free space by default. */
   style?: StyleProp<ViewStyle>;
-  /** Lays out the content, which is centred at the bottom by default. */
+  /** Lays out the content, which is centered at the bottom by default. */
   contentStyle?: StyleProp<ViewStyle>;
   children: (size: { width: number; height: number }) => ReactNode;
 }

@@ -18,7 +18,7 @@ interface RaisedPressableProps extends Omit<PressableProps, 'style' | 'children'
   edgeWidth?: number;
   /** Positions and sizes the control. */
   style?: StyleProp<ViewStyle>;
-  /** Lays out the content, which is centred by default. */
+  /** Lays out the content, which is centered by default. */
   faceStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }

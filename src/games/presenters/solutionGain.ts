@@ -4,8 +4,8 @@ import { MATERIAL_VALUES } from '../../chess/pieces';
 import { parseUciMove } from '../../chess/uci';
 import type { SpeechLineId } from '../../curriculum/speechLines';
 import type { PuzzleCue } from '../../types/miniGame';
-import type { Prize, PuzzlePosition } from '../../types/puzzle';
-import { calculatePrize } from '../answers/calculateMoveGain';
+import type { MoveGain, PuzzlePosition } from '../../types/puzzle';
+import { calculateMoveGain } from '../answers/calculateMoveGain';
 
 const SPOKEN_VALUES = [1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
 
@@ -17,27 +17,27 @@ function calculateWhiteLead(fen: string): number {
 }
 
 /** Returns what White has won over all the turns of a solved puzzle, or null while it is unsolved. */
-export function calculateWonPrize({ turns }: PuzzlePosition): Prize | null {
+export function calculateSolutionGain({ turns }: PuzzlePosition): MoveGain | null {
   const lastTurn = turns.at(-1);
   if (!lastTurn || lastTurn.reply !== null) {
     return null;
   }
-  const prize = calculatePrize(lastTurn.fenBefore, lastTurn.move);
+  const gain = calculateMoveGain(lastTurn.fenBefore, lastTurn.move);
   const earlierGain =
     calculateWhiteLead(lastTurn.fenBefore) - calculateWhiteLead(turns[0].fenBefore);
-  return prize?.kind === 'capture' ? { ...prize, netValue: prize.netValue + earlierGain } : prize;
+  return gain?.kind === 'capture' ? { ...gain, netValue: gain.netValue + earlierGain } : gain;
 }
 
-/** Names and shows the prize of the solved `position`, and then speaks `praiseLineId`. */
-export function getPrizeCue(position: PuzzlePosition, praiseLineId: SpeechLineId): PuzzleCue {
-  const prize = calculateWonPrize(position);
-  if (prize?.kind !== 'capture') {
+/** Names and shows the gain of the solved `position`, and then speaks `praiseLineId`. */
+export function getGainCue(position: PuzzlePosition, praiseLineId: SpeechLineId): PuzzleCue {
+  const gain = calculateSolutionGain(position);
+  if (gain?.kind !== 'capture') {
     return { lineIds: ['puzzle.matePrize', praiseLineId], marks: getMateMarks(position.fen) };
   }
-  const spokenValue = SPOKEN_VALUES.find((value) => value === prize.netValue) ?? 'many';
+  const spokenValue = SPOKEN_VALUES.find((value) => value === gain.netValue) ?? 'many';
   const square = parseUciMove(position.turns[position.turns.length - 1].move).to;
   return {
     lineIds: [`puzzle.berries.${spokenValue}`, praiseLineId],
-    marks: { highlightedSquares: [square], berryPiles: [{ square, count: prize.netValue }] },
+    marks: { highlightedSquares: [square], valueMarks: [{ square, count: gain.netValue }] },
   };
 }

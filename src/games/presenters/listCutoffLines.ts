@@ -2,7 +2,7 @@ import { parsePlacement } from '../../chess/fen';
 import { getFileIndex, getRankIndex, listAdjacentSquares, offsetSquare } from '../../chess/squares';
 import type { PiecePlacement, Square } from '../../types/chess';
 
-interface Fence {
+interface CutoffLine {
   /** The square of the guarding rook or queen. */
   from: Square;
   /** The guarded squares, nearest first. Never empty. */
@@ -26,7 +26,7 @@ function listEmptySquares(placement: PiecePlacement, from: Square, direction: Di
 }
 
 /** Returns the guarded files and ranks of White's rooks and queen that bound `region`. */
-export function listFences(fen: string, region: readonly Square[]): Fence[] {
+export function listCutoffLines(fen: string, region: readonly Square[]): CutoffLine[] {
   const placement = parsePlacement(fen);
   const borderSquares = new Set(region.flatMap(listAdjacentSquares));
   return [...placement]

@@ -6,32 +6,32 @@ import GiftArt from '../../assets/art/icons/reward.svg';
 import StarArt from '../../assets/art/icons/star-filled.svg';
 import { PIECE_ART } from '../../assets/art/pieceArt';
 import { THREATENED_PIECE_ART } from '../../assets/art/threatenedPieceArt';
-import { BerryPile } from '../../components/board/BerryPile';
-import type { Prize } from '../../types/puzzle';
+import { MaterialValueIcons } from '../../components/board/MaterialValueIcons';
+import type { MoveGain } from '../../types/puzzle';
 import { useAnimation } from '../../ui/animations';
 import { Glyph } from '../../ui/components/Glyph';
 import { BANNER_ART_SIZE, BannerCard } from './BannerCard';
 
-interface PrizeCardProps {
+interface GainCardProps {
   /** Null shows a wrapped gift. */
-  prize: Prize | null;
+  gain: MoveGain | null;
   variant: 'reference' | 'goal';
 }
 
-const BERRY_SIZE = 26;
+const VALUE_ICON_SIZE = 26;
 
-function renderValue(prize: Prize): ReactElement {
-  if (prize.kind === 'capture' && prize.netValue > 0) {
-    return <BerryPile count={prize.netValue} berrySize={BERRY_SIZE} />;
+function renderValue(gain: MoveGain): ReactElement {
+  if (gain.kind === 'capture' && gain.netValue > 0) {
+    return <MaterialValueIcons count={gain.netValue} iconSize={VALUE_ICON_SIZE} />;
   }
-  const Art = prize.kind === 'mate' ? StarArt : BIG_IDEA_ART.exchangeValue;
+  const Art = gain.kind === 'mate' ? StarArt : BIG_IDEA_ART.exchangeValue;
   return <Art width={BANNER_ART_SIZE} height={BANNER_ART_SIZE} />;
 }
 
-export function PrizeCard({ prize, variant }: PrizeCardProps): ReactElement {
+export function GainCard({ gain, variant }: GainCardProps): ReactElement {
   const { t } = useTranslation();
   const scaleIn = useAnimation('scaleIn');
-  if (!prize) {
+  if (!gain) {
     return (
       <BannerCard variant={variant} label={t('miniGames.hiddenPrize')}>
         <GiftArt width={BANNER_ART_SIZE} height={BANNER_ART_SIZE} />
@@ -39,17 +39,17 @@ export function PrizeCard({ prize, variant }: PrizeCardProps): ReactElement {
       </BannerCard>
     );
   }
-  const PieceArt = prize.kind === 'mate' ? THREATENED_PIECE_ART.b.k : PIECE_ART.b[prize.piece];
+  const PieceArt = gain.kind === 'mate' ? THREATENED_PIECE_ART.b.k : PIECE_ART.b[gain.piece];
   const label = t(variant === 'goal' ? 'miniGames.wonPrize' : 'miniGames.baselinePrize', {
     prize:
-      prize.kind === 'mate'
+      gain.kind === 'mate'
         ? t('miniGames.checkmate')
-        : t('board.berries', { count: prize.netValue }),
+        : t('board.berries', { count: gain.netValue }),
   });
   return (
     <BannerCard variant={variant} label={label}>
       <PieceArt width={BANNER_ART_SIZE} height={BANNER_ART_SIZE} />
-      <Animated.View style={scaleIn}>{renderValue(prize)}</Animated.View>
+      <Animated.View style={scaleIn}>{renderValue(gain)}</Animated.View>
     </BannerCard>
   );
 }
