@@ -25,6 +25,7 @@ export default defineConfig({
         '--disable-gpu',
         '--autoplay-policy=no-user-gesture-required',
         '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
       ],
     },
   },

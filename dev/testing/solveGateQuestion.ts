@@ -1,6 +1,6 @@
 import gateText from '../../src/i18n/locales/en-GB/gate.json';
 
-export const GATE_QUESTION_PATTERN = /^What is .+ plus .+\?$/;
+export const GATE_QUESTION_PATTERN = /^What is\s.+ plus\s.+\?$/;
 
 /** Returns the keypad digits that answer a question such as "What is twenty-seven plus fifteen?". */
 export function solveGateQuestion(question: string): string[] {

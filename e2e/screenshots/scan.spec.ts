@@ -41,6 +41,10 @@ test('captures the camera', async ({ page, context }) => {
 });
 
 test('captures the scan of a library photo', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
   const heldRequest = new Promise<Route>((resolve) => void page.route(SCAN_URL, resolve));
   await openGameInputScreen(page, 'Scan scoresheet');
   await expect(getButton(page, 'Open Settings')).toBeVisible();

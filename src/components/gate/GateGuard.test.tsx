@@ -34,7 +34,7 @@ test('goes straight to the sum for a screen reader', async () => {
 
   fireEvent(screen.getByLabelText('Press and hold for 3 seconds'), 'accessibilityAction');
 
-  expect(getGateQuestion()).toMatch(/^What is [a-z-]+ plus [a-z-]+\?$/);
+  expect(getGateQuestion()).toMatch(/^What is\s[a-z-]+ plus\s[a-z-]+\?$/);
 });
 
 test('asks another sum after a wrong answer', async () => {

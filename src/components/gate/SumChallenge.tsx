@@ -62,7 +62,7 @@ export function SumChallenge({ onSolve, onFail }: SumChallengeProps): ReactEleme
               {t('gate.question', { first, second })}
             </Text>
           </View>
-          <ProfileCoach pose='thinking' maxHeight={124} maxWidth={124} />
+          <ProfileCoach pose='thinking' maxHeight={112} maxWidth={96} />
         </View>
         <View
           accessible
