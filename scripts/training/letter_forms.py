@@ -3,6 +3,7 @@
 Each form is assembled from training glyphs. Coordinates are (x, y) in text heights, y downwards.
 """
 
+from itertools import pairwise
 from typing import NamedTuple
 
 Point = tuple[float, float]
@@ -19,7 +20,7 @@ class Part(NamedTuple):
 
 def join_points(*points: Point) -> list[Part]:
     """Connects the points with "|", the training glyphs of "1" that are a single stroke."""
-    return [Part("|", start, end) for start, end in zip(points, points[1:], strict=False)]
+    return [Part("|", start, end) for start, end in pairwise(points)]
 
 
 MIRRORED_C = Part("c", (0.2, 0.4), (0.2, 1), -0.42)

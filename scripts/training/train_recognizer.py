@@ -147,5 +147,5 @@ if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("cell_directory", type=Path)
     parser.add_argument("output_path", type=Path)
-    parser.add_argument("--step-count", type=int, default=16_500)
+    parser.add_argument("--step-count", type=int, default=15_500)
     train_model(**vars(parser.parse_args()))

@@ -6,7 +6,7 @@ import { extractRidges } from './ridges';
  * Lines through one vanishing point: the line with intercept `b` has the gradient
  * `slope + convergence * b`. The origin is the image center and the unit is its long side.
  */
-export interface LineFamily {
+interface LineFamily {
   slope: number;
   convergence: number;
 }
@@ -25,7 +25,7 @@ const CONVERGENCE_STEP = 14;
 
 /** Coarse to fine. Each level tries this many steps on both sides of the previous result. */
 const SEARCH_LEVELS = [
-  { binsPerUnit: 250, pointCount: 3500, slopeSteps: 44, convergenceSteps: 8 },
+  { binsPerUnit: 250, pointCount: 3000, slopeSteps: 38, convergenceSteps: 8 },
   { binsPerUnit: 500, pointCount: 15_000, slopeSteps: 3, convergenceSteps: 4 },
   { binsPerUnit: 1000, pointCount: 30_000, slopeSteps: 2, convergenceSteps: 2 },
 ];

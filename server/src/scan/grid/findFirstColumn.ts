@@ -1,5 +1,5 @@
 import type { MoveToken } from '../recognition/findMoveTokens';
-import { calculateMean, findMaximum } from '../statistics';
+import { calculateMean } from '../statistics';
 
 const OPENING_MOVE_COUNT = 6;
 const MAX_WHITE_OPENING_RANK = 4;

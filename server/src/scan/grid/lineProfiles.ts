@@ -9,6 +9,14 @@ const SEGMENT_WIDTH = 6;
 const SEGMENTS_PER_STRIP = 5;
 export const STRIP_WIDTH = SEGMENT_WIDTH * SEGMENTS_PER_STRIP;
 
+/** The y offset of each segment of a level, a falling and a rising line, as beside a crease. */
+const LINE_OFFSETS = [
+  [0, 0, 0, 0, 0],
+  [-2, -1, 0, 1, 2],
+  [2, 1, 0, -1, -2],
+];
+const MAX_LINE_OFFSET = Math.max(...LINE_OFFSETS.flat());
+
 /** Contrast saturates, so that a faint continuous line outweighs a bold short stroke. */
 const HALF_SATURATION_CONTRAST = 8;
 const MIN_ROW_PITCH = 9;
@@ -26,19 +34,35 @@ function smoothProfile(profile: LineProfile): LineProfile {
   );
 }
 
+/** Returns how much of a straight line through one strip is covered by ridges, from 0 to 1. */
+function measureCoverage(
+  ridges: GrayImage,
+  stripIndex: number,
+  y: number,
+  offsetsY: number[],
+): number {
+  const { width, pixels } = ridges;
+  let sum = 0;
+  for (let segment = 0; segment < SEGMENTS_PER_STRIP; segment++) {
+    const contrast =
+      pixels[(y + offsetsY[segment]) * width + stripIndex * SEGMENTS_PER_STRIP + segment];
+    sum += contrast / (contrast + HALF_SATURATION_CONTRAST);
+  }
+  return sum / SEGMENTS_PER_STRIP;
+}
+
 /** Cuts the image into strips so narrow that a curved line is straight within each. */
 export function measureLineProfiles(rectified: GrayImage): LineProfile[] {
-  const { width, pixels } = extractRidges(downsampleImage(rectified, SEGMENT_WIDTH, 1));
+  const ridges = extractRidges(downsampleImage(rectified, SEGMENT_WIDTH, 1));
   return createRange(0, Math.floor(rectified.width / STRIP_WIDTH)).map((stripIndex) => {
-    const coverage = createRange(0, rectified.height).map((y) => {
-      let sum = 0;
-      for (let offset = 0; offset < SEGMENTS_PER_STRIP; offset++) {
-        const contrast = pixels[y * width + stripIndex * SEGMENTS_PER_STRIP + offset];
-        sum += contrast / (contrast + HALF_SATURATION_CONTRAST);
+    const profile = new Float32Array(rectified.height);
+    for (let y = MAX_LINE_OFFSET; y < profile.length - MAX_LINE_OFFSET; y++) {
+      for (const offsetsY of LINE_OFFSETS) {
+        const coverage = measureCoverage(ridges, stripIndex, y, offsetsY);
+        profile[y] = Math.max(profile[y], coverage * coverage);
       }
-      return sum / SEGMENTS_PER_STRIP;
-    });
-    return smoothProfile(Float32Array.from(coverage, (value) => value * value));
+    }
+    return smoothProfile(profile);
   });
 }
 

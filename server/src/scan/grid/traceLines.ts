@@ -9,7 +9,7 @@ const GAP_PENALTY = 4;
 /** The largest vertical shift of a line from one strip to the next, in row pitches. */
 const MAX_SHIFT = 0.25;
 /** Penalties per squared pixel: for a line's shift, and for its difference from the line above. */
-const SHIFT_PENALTY = 0.004;
+const SHIFT_PENALTY = 0.0025;
 const SHEAR_PENALTY = 0.03;
 
 interface Path {

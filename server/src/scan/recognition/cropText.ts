@@ -1,6 +1,6 @@
 import { ROW_HEIGHT } from '../grid/flattenTable';
 import type { Cell } from '../grid/listCells';
-import { downsampleImage, type GrayImage, warpImage } from '../image/GrayImage';
+import { type GrayImage, warpImage } from '../image/GrayImage';
 
 /** Table pixels per pixel of the recognizer's input. */
 export const INPUT_SCALE = 2;
@@ -23,12 +23,13 @@ export function cropText(
   cell: Cell,
   { zoomX, zoomY, offsetY } = PLAIN_VIEW,
 ): GrayImage {
-  const sourceCenterY = (cell.row + 0.5) * ROW_HEIGHT + offsetY;
-  const targetCenterY = INPUT_ROW_TOP * INPUT_SCALE + ROW_HEIGHT / 2;
-  const width = Math.round((cell.right - cell.left) * zoomX);
-  const crop = warpImage(tableInk, width, INPUT_HEIGHT * INPUT_SCALE, (x, y) => ({
-    x: cell.left + x / zoomX,
-    y: sourceCenterY + (y - targetCenterY) / zoomY,
+  const stepX = INPUT_SCALE / zoomX;
+  const stepY = INPUT_SCALE / zoomY;
+  const inputCenterY = INPUT_ROW_TOP + ROW_HEIGHT / INPUT_SCALE / 2;
+  const top = (cell.row + 0.5) * ROW_HEIGHT + offsetY - inputCenterY * stepY;
+  // Sampling between table pixels averages them.
+  return warpImage(tableInk, Math.ceil((cell.right - cell.left) / stepX), INPUT_HEIGHT, (x, y) => ({
+    x: cell.left + x * stepX + 0.5,
+    y: top + y * stepY + 0.5,
   }));
-  return downsampleImage(crop, INPUT_SCALE);
 }

@@ -7,7 +7,7 @@ import { MOVE_PATTERN } from './findMoveTokens';
 import { decodeCharacters, type Frame, joinCharacters } from './frames';
 import type { Recognizer } from './loadRecognizer';
 
-/** The recognizer's frames for one cell, in several views. */
+/** The recognizer's frames for one cell, in one or two views. */
 export type CellReading = Frame[][];
 
 /** From large handwriting that straddles the line above, to small handwriting. */
@@ -18,7 +18,8 @@ const VIEWS: TextView[] = [
   { zoomX: 1.25, zoomY: 1.22, offsetY: 0 },
   { zoomX: 1.5, zoomY: 1.5, offsetY: 0 },
 ];
-const USED_VIEW_COUNT = 2;
+/** A cell that is less legible than this is also read in the second-best view. */
+const CLEAR_LEGIBILITY = 0.7;
 const SAMPLE_CELL_COUNT = 14;
 /** In table pixels: handwriting often crosses the side of its cell. */
 const OVERFLOW_WIDTH = 10;
@@ -50,7 +51,7 @@ function measureLegibility(frames: Frame[]): number {
     : 0;
 }
 
-/** Reads every cell in the views in which a sample of this handwriting is most legible. */
+/** Reads every cell in the view in which a sample of this handwriting is most legible. */
 export async function readCells(
   recognize: Recognizer,
   { ink }: Table,
@@ -74,10 +75,13 @@ export async function readCells(
       return { view, legibility: sumValues(readings.map(measureLegibility)) };
     }),
   );
-  const bestTrials = trials
-    .sort((first, second) => second.legibility - first.legibility)
-    .slice(0, USED_VIEW_COUNT);
+  const [best, secondBest] = trials.sort((first, second) => second.legibility - first.legibility);
   return Promise.all(
-    cells.map((cell) => Promise.all(bestTrials.map(({ view }) => readCell(cell, view)))),
+    cells.map(async (cell) => {
+      const frames = await readCell(cell, best.view);
+      return measureLegibility(frames) >= CLEAR_LEGIBILITY
+        ? [frames]
+        : [frames, await readCell(cell, secondBest.view)];
+    }),
   );
 }
