@@ -1,7 +1,7 @@
 import { ROW_HEIGHT, type Table } from '../grid/flattenTable';
 import type { Cell } from '../grid/listCells';
 import type { GrayImage } from '../image/GrayImage';
-import { sumValues } from '../statistics';
+import { clampValue, sumValues } from '../statistics';
 import { cropText, type TextView } from './cropText';
 import { MOVE_PATTERN } from './findMoveTokens';
 import { decodeCharacters, type Frame, joinCharacters } from './frames';
@@ -10,9 +10,12 @@ import type { Recognizer } from './loadRecognizer';
 /** The recognizer's frames for one cell, in one or two views. */
 export type CellReading = Frame[][];
 
+/** A crop that is moved further reads the adjacent row. */
+const MAX_OFFSET_Y = 12;
+
 /** From large handwriting that straddles the line above, to small handwriting. */
 const VIEWS: TextView[] = [
-  { zoomX: 0.8, zoomY: 0.85, offsetY: -14 },
+  { zoomX: 0.8, zoomY: 0.85, offsetY: -MAX_OFFSET_Y },
   { zoomX: 0.8, zoomY: 0.92, offsetY: 2 },
   { zoomX: 1.05, zoomY: 1, offsetY: 0 },
   { zoomX: 1.25, zoomY: 1.22, offsetY: 0 },
@@ -58,7 +61,11 @@ export async function readCells(
   cells: Cell[],
 ): Promise<CellReading[]> {
   const readCell = (cell: Cell, view: TextView): Promise<Frame[]> => {
-    const offsetY = view.offsetY + measureTextOffset(ink, cell);
+    const offsetY = clampValue(
+      view.offsetY + measureTextOffset(ink, cell),
+      -MAX_OFFSET_Y,
+      MAX_OFFSET_Y,
+    );
     const widened = {
       ...cell,
       left: cell.left - OVERFLOW_WIDTH,
