@@ -12,7 +12,7 @@ const PREVIEW_URL = 'http://localhost:8081';
 
 export default defineConfig({
   // The first page load waits for Metro to build the bundle.
-  timeout: 300_000,
+  timeout: 600_000,
   expect: { timeout: 60_000 },
   fullyParallel: true,
   reporter: 'list',
@@ -33,7 +33,7 @@ export default defineConfig({
     command: 'npm run dev',
     url: `${PREVIEW_URL}/status`,
     reuseExistingServer: true,
-    timeout: 120_000,
+    timeout: 300_000,
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys', use: { viewport: PHONE_VIEWPORT } },

@@ -16,4 +16,4 @@ test('shows level 4 after three wins at automatic level 3', async () => {
   await openParentHub();
 
   expect(screen.getByText('Automatic, now 4 of 10')).toBeOnTheScreen();
-}, 600_000);
+});

@@ -23,4 +23,4 @@ test('stays at manual level 6 after three losses', async () => {
     services.audio.spokenTexts.filter((text) => text.includes('They caught your king')),
   ).toHaveLength(3);
   expect(screen.getByText(/^Manual.* 6\b/)).toBeOnTheScreen();
-}, 600_000);
+});

@@ -25,3 +25,10 @@ export async function pickFile(
 export function pickPhoto(page: Page, jpeg: Buffer): Promise<void> {
   return pickFile(page, 'Pick a photo', 'image/jpeg', jpeg);
 }
+
+export async function denyCamera(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+}

@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { drawScoresheet } from '../../dev/scoresheets/drawScoresheet';
 import { CANNED_PGN, createCannedScan } from '../../dev/server/cannedResponses';
 import { getButton, getSquare } from '../appPage';
-import { openGameInputScreen, pickFile, pickPhoto } from '../gameInputPage';
+import { denyCamera, openGameInputScreen, pickFile, pickPhoto } from '../gameInputPage';
 
 const SCAN_TIMEOUT_MS = 120_000;
 const REPLAY_TIMEOUT_MS = 90_000;
@@ -33,6 +33,7 @@ test('replays a PGN file imported as Black with the board turned', async ({ page
 });
 
 test('replays a scoresheet that the real recognizer has read', async ({ page }) => {
+  await denyCamera(page);
   await openGameInputScreen(page, 'Scan scoresheet');
   await getButton(page, 'Open Settings').waitFor();
 

@@ -1,4 +1,6 @@
 import { expect, test } from '@playwright/test';
+import { DEFAULT_NOW } from '../../dev/seed/builders';
+import { createSampleFamilySeeds } from '../../dev/seed/sampleFamily';
 import { captureScreen, getButton, holdGateButton, openApp } from '../appPage';
 
 test('captures Profile Setup', async ({ page }) => {
@@ -36,4 +38,23 @@ test('captures a failed read', async ({ page }) => {
   await openApp(page);
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'storage-read-failure');
+});
+
+test('captures Home with an outfit, a sibling and a new report', async ({ page }) => {
+  await openApp(page, createSampleFamilySeeds(DEFAULT_NOW));
+  await getButton(page, 'Mo').click();
+  await getButton(page, 'Play').hover();
+  await captureScreen(page, 'home');
+});
+
+test('captures a failed write', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await getButton(page, 'Play').click();
+  await expect(page.getByText('Progress isn’t being saved')).toBeVisible();
+  await captureScreen(page, 'storage-write-failure');
 });

@@ -3,7 +3,7 @@ import type { ScanResponse } from '../../contract/scan';
 import { drawScoresheet, getCellBox, PAGE_SIZE } from '../../dev/scoresheets/drawScoresheet';
 import { createCannedScan } from '../../dev/server/cannedResponses';
 import { captureScreen, getButton } from '../appPage';
-import { openGameInputScreen, pickPhoto } from '../gameInputPage';
+import { denyCamera, openGameInputScreen, pickPhoto } from '../gameInputPage';
 
 const SCAN_URL = '**/v1/scan*';
 const DOUBTFUL_INDEX = 21;
@@ -41,10 +41,7 @@ test('captures the camera', async ({ page, context }) => {
 });
 
 test('captures the scan of a library photo', async ({ page }) => {
-  await page.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = () =>
-      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
-  });
+  await denyCamera(page);
   const heldRequest = new Promise<Route>((resolve) => void page.route(SCAN_URL, resolve));
   await openGameInputScreen(page, 'Scan scoresheet');
   await expect(getButton(page, 'Open Settings')).toBeVisible();

@@ -1,11 +1,11 @@
 import { limitSynthesis } from './limitSynthesis';
 
-function createStalledSynthesizer() {
-  return jest.fn(() => new Promise<Buffer>(() => undefined));
+function createSynthesizer() {
+  return jest.fn(async () => Buffer.from('mp3'));
 }
 
 test('runs at most `concurrency` syntheses at once', () => {
-  const synthesizer = createStalledSynthesizer();
+  const synthesizer = createSynthesizer();
   const synthesizeSpeech = limitSynthesis(synthesizer, 2);
 
   for (const text of ['One', 'Two', 'Three']) {
@@ -16,7 +16,7 @@ test('runs at most `concurrency` syntheses at once', () => {
 });
 
 test('rejects as busy when the queue is full', async () => {
-  const synthesizeSpeech = limitSynthesis(createStalledSynthesizer(), 1);
+  const synthesizeSpeech = limitSynthesis(createSynthesizer(), 1);
   void synthesizeSpeech('Running');
   void synthesizeSpeech('Queued');
 
@@ -28,7 +28,7 @@ test('rejects as busy when the queue is full', async () => {
 test('rejects as busy when a synthesis times out', async () => {
   const timeoutController = new AbortController();
   jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeoutController.signal);
-  const resultPromise = limitSynthesis(createStalledSynthesizer(), 1)('Stalled');
+  const resultPromise = limitSynthesis(() => new Promise(() => undefined), 1)('Stalled');
 
   timeoutController.abort();
 

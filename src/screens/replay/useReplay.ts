@@ -24,7 +24,7 @@ import type { SpeechLineId } from '../../curriculum/speechLines';
 
 /** The phases that wait for the child. */
 const PROMPT_LINE_IDS: Partial<Record<ReplayState['phase'], SpeechLineId[]>> = {
-  awaitingTry: ['replay.question', 'replay.offerReveal'],
+  awaitingTry: ['replay.offerReveal', 'replay.question'],
   finished: ['replay.offerExit'],
 };
 
