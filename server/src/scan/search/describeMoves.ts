@@ -16,6 +16,7 @@ export interface DescribedMove {
 }
 
 const ALTERNATIVE_COUNT = 3;
+const AMBIGUITY_EXPONENT = 2;
 /** A move that fits its handwriting with this probability keeps half of its confidence. */
 const HALF_CONFIDENCE_FIT = 0.005;
 /** Below this probability a move has no resemblance to its handwriting. */
@@ -45,7 +46,9 @@ function describeMove(game: Chess, move: DecodedMove, cells: ScoredCell[]): Desc
   if (fit < MIN_FIT && resemblesMove && matchMoves(fen, text).length === 0) {
     return { text, confidence: 0, alternatives: [san, ...alternatives], cellIndex };
   }
-  const confidence = (Math.min(1, posterior) * fit) / (fit + HALF_CONFIDENCE_FIT);
+  // Players often omit which of two pieces moved, and the prior then decides alone.
+  const certainty = Math.min(1, posterior) ** (candidate.isAmbiguous ? AMBIGUITY_EXPONENT : 1);
+  const confidence = (certainty * fit) / (fit + HALF_CONFIDENCE_FIT);
   return { text: san, confidence, alternatives, cellIndex };
 }
 
