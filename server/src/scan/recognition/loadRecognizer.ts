@@ -7,6 +7,12 @@ import type { Frame } from './frames';
 /** Reads an image from `cropText`, of any width. */
 export type Recognizer = (image: GrayImage) => Promise<Frame[]>;
 
+/** The second thread sleeps between runs, which leaves its core to other scans. */
+const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  intraOpNumThreads: 2,
+  extra: { session: { intra_op: { allow_spinning: '0' } } },
+};
+
 function convertToTensor({ width, height, pixels }: GrayImage): Tensor {
   const scale = 1 / MAX_PIXEL_VALUE;
   const values = new Float32Array(pixels.length);
@@ -26,8 +32,7 @@ function splitFrames({ data, dims, type }: Tensor): Float32Array[] {
 }
 
 export async function loadRecognizer(): Promise<Recognizer> {
-  // Scans run in parallel on worker threads, so each keeps to one core.
-  const session = await InferenceSession.create(RECOGNIZER_PATH, { intraOpNumThreads: 1 });
+  const session = await InferenceSession.create(RECOGNIZER_PATH, SESSION_OPTIONS);
 
   return async (image) => {
     const outputs = await session.run({ ink: convertToTensor(image) });
