@@ -16,7 +16,7 @@ const WRONG_COLUMN_PENALTY = 1.5;
 /** Omitted moves are tried only where the best path loses this much on one cell. */
 const MISFIT_SCORE_DROP = 7;
 const MAX_CONSECUTIVE_INSERTIONS = 2;
-const INSERTION_BEAM_WIDTH = 50;
+const INSERTION_BEAM_WIDTH = 80;
 
 function getPenalty(source: Hypothesis, kind: keyof typeof PENALTIES): number {
   return source.lastKind === kind ? PENALTIES[kind].repeat : PENALTIES[kind].start;
