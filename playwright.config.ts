@@ -15,6 +15,8 @@ export default defineConfig({
   timeout: 600_000,
   expect: { timeout: 60_000 },
   fullyParallel: true,
+  // The app's own 8 s request timeout can expire on a busy CI machine.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,

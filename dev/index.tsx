@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { App } from '../App';
 import { createDeviceServices } from '../src/device/createDeviceServices';
+import { createSeededRandom } from '../src/random/random';
 import type { Services } from '../src/services/Services';
 import { createBrowserGameInputServices } from './browser/createBrowserGameInputServices';
 import { createBrowserVoiceCache } from './browser/createBrowserVoiceCache';
@@ -25,9 +26,12 @@ function createPhoneServices(): Services {
 
 function createBrowserServices(): Services {
   ignoreAutoplayErrors();
+  // Opening the preview with `?seed=<integer>` makes the opponent's moves repeatable.
+  const seed = new URLSearchParams(window.location.search).get('seed');
   return {
     ...createDeviceServices(getApiBaseUrl(window.location.hostname)),
     ...createBrowserGameInputServices(),
+    random: seed ? createSeededRandom(Number(seed)) : Math.random,
     voiceCache: createBrowserVoiceCache(),
   };
 }

@@ -23,7 +23,7 @@ export async function openApp(page: Page, seeds: readonly Seed[] = [seedProfile(
   await page.clock.setSystemTime(DEFAULT_NOW);
   // Disconnects Fast Refresh, so that editing a file does not reload a running test.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
-  await page.goto('/');
+  await page.goto('/?seed=1');
 }
 
 export function getButton(page: Page, name: string | RegExp): Locator {
