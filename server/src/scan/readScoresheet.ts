@@ -22,8 +22,8 @@ export interface ScanRequest {
 }
 
 /** The beam narrows on a long game, which bounds the time of a search. */
-const HYPOTHESIS_BUDGET = 12_000;
-const MAX_BEAM_WIDTH = 160;
+const HYPOTHESIS_BUDGET = 7000;
+const MAX_BEAM_WIDTH = 100;
 
 function throwNoScoresheet(reason: string): never {
   throw new RequestError('noScoresheet', `photo has ${reason}`);

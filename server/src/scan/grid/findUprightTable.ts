@@ -8,7 +8,7 @@ interface TableReading {
   tokens: MoveToken[];
 }
 
-const ROW_SAMPLE_INTERVAL = 3;
+const ROW_SAMPLE_INTERVAL = 4;
 /** With a smaller lead in the sampled rows, both orientations are read in full. */
 const DECISIVE_TOKEN_LEAD = 4;
 /** A table with this many moves makes it unnecessary to try the other axis. */
